@@ -1,0 +1,1 @@
+"""Whozit's API, worker and video engine."""

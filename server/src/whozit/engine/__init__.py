@@ -1,0 +1,1 @@
+"""Video tracking and rendering. Imports no Flask, SQLAlchemy or Celery."""

@@ -1,0 +1,1 @@
+"""Framing, mask painting and the game's cards."""

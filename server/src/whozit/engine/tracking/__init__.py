@@ -1,0 +1,1 @@
+"""Subject selection and tracking."""
