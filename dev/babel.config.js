@@ -1,0 +1,1 @@
+module.exports = require('@whozit/mobile/babel.config.js');

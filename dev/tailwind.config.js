@@ -1,0 +1,8 @@
+const path = require('node:path');
+
+const appConfig = require('@whozit/mobile/tailwind.config.js');
+
+module.exports = {
+  ...appConfig,
+  content: [...appConfig.content, path.join(__dirname, '{billing,media}/**/*.tsx')],
+};
