@@ -1,0 +1,63 @@
+"""Encoding: sections of H.264 video and one AAC track, each to its own file."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from fractions import Fraction
+from itertools import count
+from pathlib import Path
+
+import av
+from av.video.reformatter import ColorPrimaries, ColorRange, Colorspace, ColorTrc
+
+from whozit.engine.video.audio import SAMPLE_RATE, Samples
+from whozit.engine.video.geometry import Size
+from whozit.engine.video.picture import Picture
+
+# `stitchable` makes the parameter sets independent of the content and the rate control, so that
+# sections can be joined without re-encoding. `qpmax` bounds the error on grainy footage.
+COMMON_X264_PARAMETERS = "stitchable=1:qpmax=23"
+FOOTAGE_X264_PARAMETERS = COMMON_X264_PARAMETERS
+# Mostly still pictures need little analysis. These values leave the parameter sets unchanged.
+CARD_X264_PARAMETERS = COMMON_X264_PARAMETERS + ":me=dia:subme=1:b-adapt=0:scenecut=0"
+AUDIO_BIT_RATE_PER_CHANNEL = 96_000
+
+PictureWriter = Callable[[Picture], None]
+
+
+@contextmanager
+def open_video_encoder(
+    path: Path, size: Size, frame_rate: Fraction, x264_parameters: str
+) -> Iterator[PictureWriter]:
+    """Yield a function that appends one frame. A picture may be modified after the call."""
+    with av.open(path, "w", format="mp4") as container:
+        options = {"preset": "veryfast", "crf": "18", "x264-params": x264_parameters}
+        stream = container.add_stream("libx264", frame_rate, options)
+        codec = stream.codec_context
+        codec.width, codec.height = size
+        codec.pix_fmt = "yuv420p"
+        codec.thread_type = "FRAME"
+        codec.color_range = ColorRange.MPEG
+        codec.colorspace = Colorspace.ITU709
+        codec.color_primaries = ColorPrimaries.BT709
+        codec.color_trc = ColorTrc.BT709
+        frame_numbers = count()
+
+        def write_picture(picture: Picture) -> None:
+            frame = av.VideoFrame.from_numpy_buffer(picture.buffer, "yuv420p")
+            frame.pts = next(frame_numbers)
+            container.mux(stream.encode(frame))
+
+        yield write_picture
+        container.mux(stream.encode())
+
+
+def encode_audio(samples: Samples, path: Path) -> None:
+    layout = "mono" if len(samples) == 1 else "stereo"
+    with av.open(path, "w", format="mp4") as container:
+        stream = container.add_stream("aac", SAMPLE_RATE, {"aac_coder": "fast"}, layout=layout)
+        stream.codec_context.bit_rate = AUDIO_BIT_RATE_PER_CHANNEL * len(samples)
+        frame = av.AudioFrame.from_ndarray(samples, "fltp", layout)
+        frame.sample_rate = SAMPLE_RATE
+        frame.pts = 0
+        container.mux(stream.encode(frame))
+        container.mux(stream.encode())
