@@ -1,20 +1,16 @@
-import unicodedata
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StrictBool, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, StrictBool, model_validator
 
 from whozit.api.schemas import Schema, UnitInterval
 from whozit.engine.errors import FailureCode
+from whozit.engine.game_rules import MAX_QUESTION_LENGTH, normalize_question
 from whozit.engine.request import MaskColor, Shape
 from whozit.projects.consent import Consent
 from whozit.projects.outlines import OutlineField
-
-MAX_QUESTION_LENGTH = 80
-# Absorbs floating-point error and the app's rounding to milliseconds.
-TIME_TOLERANCE_SEC = 0.002
 
 
 class ProjectMode(StrEnum):
@@ -34,17 +30,10 @@ class ProjectStatus(StrEnum):
     DELETED = "deleted"
 
 
-def _reject_control_characters(question: str) -> str:
-    if any(unicodedata.category(character) == "Cc" for character in question):
-        raise ValueError("question must not contain control characters or line breaks")
-    return question
-
-
 Question = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_QUESTION_LENGTH),
-    Field(description="1-80 Unicode code points after trimming; no control characters."),
-    AfterValidator(_reject_control_characters),
+    Field(description=f"1-{MAX_QUESTION_LENGTH} Unicode code points after trimming."),
+    AfterValidator(normalize_question),
 ]
 Seconds = Annotated[float, Field(strict=True, ge=0)]
 

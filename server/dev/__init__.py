@@ -1,0 +1,1 @@
+"""Development tooling. The server in src/ imports nothing from here."""

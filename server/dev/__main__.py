@@ -1,0 +1,3 @@
+from dev.launcher import main
+
+main()

@@ -1,0 +1,1 @@
+"""What all HTTP routes share: schemas, errors, limits and the OpenAPI document."""

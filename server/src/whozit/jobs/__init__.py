@@ -1,0 +1,1 @@
+"""Background work: the video job, recovery and retention."""

@@ -1,0 +1,1 @@
+"""Live project status: PostgreSQL notifications relayed over Socket.IO."""

@@ -1,0 +1,1 @@
+"""The mask preview for one frame."""

@@ -1,0 +1,1 @@
+"""Projects, their uploads and their results."""
