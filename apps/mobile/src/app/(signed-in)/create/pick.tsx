@@ -1,0 +1,1 @@
+export { PickVideoScreen as default } from '@/screens/pick-video/pick-video-screen';

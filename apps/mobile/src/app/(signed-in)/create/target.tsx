@@ -1,0 +1,1 @@
+export { SelectTargetScreen as default } from '@/screens/select-target/select-target-screen';

@@ -1,0 +1,1 @@
+export { TrimScreen as default } from '@/screens/trim/trim-screen';

@@ -1,0 +1,17 @@
+import { Image } from 'expo-image';
+
+import type { Rectangle } from '@/lib/frame-geometry';
+
+/** A still at `rectangle` of its parent. No copy goes to the image cache, which outlives sign-out. */
+export function FrameImage({ uri, rectangle }: { uri: string; rectangle: Rectangle }) {
+  const { x: left, y: top, width, height } = rectangle;
+  return (
+    <Image
+      source={{ uri }}
+      contentFit="fill"
+      cachePolicy="none"
+      allowDownscaling={false}
+      style={{ position: 'absolute', left, top, width, height }}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { playHaptic } from '@/services/media/device/haptics';
+import type { MediaServices } from '@/services/media/media-services';
+
+import { browserFileStore } from './browser-file-store';
+import { browserFrameExtractor } from './browser-frame-extractor';
+import { browserVideoPicker } from './browser-video-picker';
+import { showChoiceDialog } from './choice-dialog';
+
+function downloadVideo(uri: string): void {
+  Object.assign(document.createElement('a'), { href: uri, download: 'Whozit.mp4' }).click();
+}
+
+/** Stand-ins for the phone's media features. Saved and shared videos become downloads. */
+export function createBrowserMediaServices(): MediaServices {
+  let canAddPhotos: boolean | null = null;
+
+  async function requestPhotoPermission(): Promise<void> {
+    const choice = await showChoiceDialog('Allow Whozit to add to your photos?', [
+      { value: 'allow', label: 'Allow', detail: 'The browser preview saves to Downloads.' },
+      { value: 'deny', label: 'Don’t allow' },
+    ]);
+    canAddPhotos = choice === 'allow';
+  }
+
+  return {
+    picker: browserVideoPicker,
+    frames: browserFrameExtractor,
+    files: browserFileStore,
+    photoLibrary: {
+      async saveVideo(uri) {
+        if (canAddPhotos === null) await requestPhotoPermission();
+        if (!canAddPhotos) return 'denied';
+        downloadVideo(uri);
+        return 'saved';
+      },
+    },
+    shareVideo: async (uri) => downloadVideo(uri),
+    openSettings: requestPhotoPermission,
+    playHaptic,
+  };
+}
