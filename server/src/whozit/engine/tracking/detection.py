@@ -1,0 +1,155 @@
+"""One pass of the model over one frame, in a window that follows the subject."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from whozit.engine.tracking.geometry import Box, crop_square, place_window, resize
+from whozit.engine.tracking.interfaces import FrameSequence
+from whozit.engine.tracking.model.network import (
+    Floats,
+    ImageFeatures,
+    Memory,
+    PointLabel,
+    Prediction,
+    VideoSegmenter,
+)
+from whozit.engine.tracking.soft_mask import BACKGROUND_LOGIT, SoftMask
+
+# The window's side, in long sides of the subject, and its minimum, in long sides of the frame.
+WINDOW_SCALE = 2.5
+MIN_WINDOW_SIDE = 0.24
+WINDOW_GROWTH = 1.5
+EDGE_TOLERANCE_PIXELS = 3
+# Below this object score the subject is absent; from the next two, the detection is confident.
+MIN_OBJECT_SCORE = -3.0
+CONFIDENT_OBJECT_SCORE = 1.0
+CONFIDENT_MASK_SCORE = 0.5
+# Another of the model's candidates is painted too if it is at most this many times larger.
+MAX_ALTERNATIVE_AREA = 1.6
+NEUTRAL_GRAY = 128
+
+
+@dataclass(frozen=True, eq=False)
+class Detection:
+    """The subject in frame `index`. `mask` is the best candidate; `paint` adds similar ones."""
+
+    index: int
+    box: Box
+    mask: SoftMask
+    paint: SoftMask
+    mask_score: float
+    object_score: float
+    memory: Memory
+
+    @property
+    def is_confident(self) -> bool:
+        return (
+            self.object_score >= CONFIDENT_OBJECT_SCORE and self.mask_score >= CONFIDENT_MASK_SCORE
+        )
+
+
+class Detector:
+    """Finds one subject, given by its mask in frame `index`, in other frames. Thread-safe."""
+
+    def __init__(
+        self, segmenter: VideoSegmenter, frames: FrameSequence, index: int, subject: SoftMask
+    ) -> None:
+        if subject.box is None:
+            raise ValueError("subject is an empty mask")
+        self._segmenter = segmenter
+        self._frames = frames
+        self._frame = Box.cover_frame(frames.size)
+        window = self.fit_window(subject.box)
+        mask = SoftMask(window, subject.resample(window, window.size))
+        memory = self._memorize_prompt(index, mask, window)
+        self.prompted = Detection(index, subject.box, mask, mask, 1, np.inf, memory)
+
+    def fit_window(self, box: Box, min_side: float = 0) -> Box:
+        side = max(box.long_side * WINDOW_SCALE, self._frame.long_side * MIN_WINDOW_SIDE, min_side)
+        return place_window(box.center, side, self._frame.size)
+
+    def detect(self, index: int, window: Box, recent: Sequence[Memory]) -> Detection | None:
+        """Look in `window`, and once more in a larger one if the window cuts the subject off."""
+        image = self._frames.read_rgb(index)
+        return self._detect_in_image(index, image, window, recent)
+
+    def search(
+        self, index: int, recent: Sequence[Memory], excluded: Sequence[SoftMask]
+    ) -> Detection | None:
+        """Look in the whole frame, with `excluded` grayed out, and confirm in a window."""
+        image = self._frames.read_rgb(index).copy()
+        for mask in excluded:
+            image[mask.resample(self._frame, self._frame.size) > -2] = NEUTRAL_GRAY
+        features = self._encode(image, self._frame)
+        prediction = self._segmenter.predict_from_memories(features, [self._wide_memory], recent)
+        box = SoftMask(self._frame, prediction.logits[prediction.get_best_candidate_index()]).box
+        if box is None or prediction.object_score < MIN_OBJECT_SCORE:
+            return None
+        return self._detect_in_image(index, image, self.fit_window(box), recent)
+
+    @cached_property
+    def _wide_memory(self) -> Memory:
+        return self._memorize_prompt(self.prompted.index, self.prompted.mask, self._frame)
+
+    def _encode(self, image: NDArray[np.uint8], window: Box) -> ImageFeatures:
+        return self._segmenter.encode_image(crop_square(image, window, self._segmenter.input_size))
+
+    def _memorize_prompt(self, index: int, subject: SoftMask, window: Box) -> Memory:
+        side = self._segmenter.input_size
+        features = self._encode(self._frames.read_rgb(index), window)
+        mask = SoftMask(Box(0, 0, side, side), subject.resample(window, (side, side)))
+        box = mask.box or mask.window
+        corners = [
+            (box.left / side, box.top / side, PointLabel.BOX_TOP_LEFT),
+            (box.right / side, box.bottom / side, PointLabel.BOX_BOTTOM_RIGHT),
+        ]
+        pointer = self._segmenter.predict_from_prompt(features, corners).pointers[0]
+        return self._segmenter.encode_memory(features, (mask.logits > 0).astype(np.float32), pointer)
+
+    def _detect_in_image(
+        self,
+        index: int,
+        image: NDArray[np.uint8],
+        window: Box,
+        recent: Sequence[Memory],
+        may_grow: bool = True,
+    ) -> Detection | None:
+        features = self._encode(image, window)
+        prediction = self._segmenter.predict_from_memories(features, [self.prompted.memory], recent)
+        best = prediction.get_best_candidate_index()
+        mask = SoftMask(window, prediction.logits[best].copy())
+        if mask.box is None or prediction.object_score < MIN_OBJECT_SCORE:
+            return None
+        if may_grow and self._is_cut_off(mask.box, window):
+            window = self.fit_window(mask.box, window.long_side * WINDOW_GROWTH)
+            return self._detect_in_image(index, image, window, recent, may_grow=False)
+        side = self._segmenter.input_size
+        probabilities = resize((1 + np.tanh(mask.logits / 2)) / 2, (side, side))
+        return Detection(
+            index,
+            mask.box,
+            mask,
+            SoftMask(window, _unite_candidates(prediction, best)),
+            float(prediction.scores[best]),
+            prediction.object_score,
+            self._segmenter.encode_memory(features, probabilities, prediction.pointers[best]),
+        )
+
+    def _is_cut_off(self, box: Box, window: Box) -> bool:
+        insets = zip(box.list_insets(window), window.list_insets(self._frame), strict=True)
+        return any(inner < EDGE_TOLERANCE_PIXELS and outer > 0 for inner, outer in insets)
+
+
+def _unite_candidates(prediction: Prediction, best: int) -> Floats:
+    """Return the best candidate, extended by the touching regions of similar candidates."""
+    best_pixels = prediction.logits[best] > 0
+    areas = (prediction.logits[1:] > 0).sum(axis=(1, 2))
+    united = prediction.logits[1:][areas <= MAX_ALTERNATIVE_AREA * best_pixels.sum()].max(axis=0)
+    _, labels = cv2.connectedComponents((united > -2).view(np.uint8))
+    is_touching = np.isin(labels, [0, *np.unique(labels[best_pixels])])
+    return np.where(is_touching, united, np.float32(BACKGROUND_LOGIT))

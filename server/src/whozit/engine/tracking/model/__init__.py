@@ -1,0 +1,1 @@
+"""EdgeTAM as ONNX graphs, built from the publisher's checkpoint."""
