@@ -4,5 +4,5 @@ const appConfig = require('@whozit/mobile/tailwind.config.js');
 
 module.exports = {
   ...appConfig,
-  content: [...appConfig.content, path.join(__dirname, '{billing,media}/**/*.tsx')],
+  content: [...appConfig.content, path.join(__dirname, 'choice-dialog/**/*.tsx')],
 };

@@ -12,7 +12,11 @@ interface AppContextValue {
 
 const AppContext = createContext<AppContextValue | null>(null);
 
-export function AppProvider({ services, stores, children }: AppContextValue & { children: ReactNode }) {
+export function AppProvider({
+  services,
+  stores,
+  children,
+}: AppContextValue & { children: ReactNode }) {
   const value = useMemo(() => ({ services, stores }), [services, stores]);
   return <AppContext value={value}>{children}</AppContext>;
 }

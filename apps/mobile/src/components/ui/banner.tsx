@@ -35,7 +35,10 @@ export function Banner({ title, message, tone = 'accent', icon, action, classNam
   const Icon = icon ?? TONE_ICONS[tone];
   useAnnouncement(title ? `${title}. ${message}` : message);
   return (
-    <View role="alert" className={cx('flex-row gap-2.5 rounded-md p-3', TINT_CLASSES[tone], className)}>
+    <View
+      role="alert"
+      className={cx('flex-row gap-2.5 rounded-md p-3', TINT_CLASSES[tone], className)}
+    >
       <View className="pt-px">
         <Icon size={18} color={colors[tone]} />
       </View>
@@ -45,7 +48,12 @@ export function Banner({ title, message, tone = 'accent', icon, action, classNam
           {message}
         </Text>
         {action && (
-          <Button variant="link" size="compact" className="-mb-2.5 -ml-3.5 -mt-1 self-start" {...action} />
+          <Button
+            variant="link"
+            size="compact"
+            className="-mb-2.5 -ml-3.5 -mt-1 self-start"
+            {...action}
+          />
         )}
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { cva } from 'class-variance-authority';
-import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { colors } from '@/theme/tokens';
@@ -11,6 +11,7 @@ const buttonVariants = cva('flex-row items-center justify-center gap-2 active:op
     variant: {
       accent: 'bg-accent',
       secondary: 'border border-outline bg-raised',
+      white: 'bg-white',
       ghost: '',
       link: '',
       danger: 'bg-danger',
@@ -28,6 +29,7 @@ const buttonVariants = cva('flex-row items-center justify-center gap-2 active:op
 const LABEL_TONES = {
   accent: 'on-accent',
   secondary: 'primary',
+  white: 'black',
   ghost: 'secondary',
   link: 'accent',
   danger: 'on-accent',
@@ -40,7 +42,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: Exclude<keyof typeof LABEL_TONES, 'disabled'>;
   size?: 'regular' | 'compact';
-  icon?: LucideIcon;
+  icon?: ComponentType<{ size: number; color: string }>;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;

@@ -12,7 +12,11 @@ export function Card({ className, ...props }: ViewProps) {
 }
 
 /** One option of a radio group. */
-export function RadioCard({ selected, className, ...props }: PressableProps & { selected: boolean }) {
+export function RadioCard({
+  selected,
+  className,
+  ...props
+}: PressableProps & { selected: boolean }) {
   return (
     <Pressable
       role="radio"

@@ -22,7 +22,11 @@ export function Checkbox({ label, checked, onChange, disabled, className }: Chec
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      className={cx('min-h-11 flex-row items-center gap-3 active:opacity-70', disabled && 'opacity-50', className)}
+      className={cx(
+        'min-h-11 flex-row items-center gap-3 active:opacity-70',
+        disabled && 'opacity-50',
+        className,
+      )}
     >
       <View
         className={cx(

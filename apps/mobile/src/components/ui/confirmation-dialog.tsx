@@ -40,7 +40,11 @@ export function ConfirmationDialog({
       visible={visible}
       onRequestClose={() => !busy && onCancel()}
     >
-      <ScrollView className="bg-black/70" contentContainerClassName="grow items-center justify-center p-screen" bounces={false}>
+      <ScrollView
+        className="bg-black/70"
+        contentContainerClassName="grow items-center justify-center p-screen"
+        bounces={false}
+      >
         <Card aria-modal className="w-full max-w-[340px] gap-4 p-5">
           <View className="gap-1.5">
             <Text role="heading" variant="title">
@@ -52,7 +56,12 @@ export function ConfirmationDialog({
           </View>
           {children}
           <View className="gap-2 pt-1">
-            <Button label={confirmLabel} variant={destructive ? 'danger' : 'accent'} busy={busy} onPress={onConfirm} />
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'accent'}
+              busy={busy}
+              onPress={onConfirm}
+            />
             <Button label={cancelLabel} variant="secondary" disabled={busy} onPress={onCancel} />
           </View>
         </Card>

@@ -4,12 +4,15 @@ import { Pressable } from 'react-native';
 
 import { colors, type ColorName } from '@/theme/tokens';
 
-const iconButtonVariants = cva('size-11 items-center justify-center rounded-full active:opacity-60', {
-  variants: {
-    variant: { plain: '', raised: 'bg-raised', overlay: 'bg-black/60' },
-    disabled: { true: 'opacity-40' },
+const iconButtonVariants = cva(
+  'size-11 items-center justify-center rounded-full active:opacity-60',
+  {
+    variants: {
+      variant: { plain: '', raised: 'bg-raised', overlay: 'bg-black/60' },
+      disabled: { true: 'opacity-40' },
+    },
   },
-});
+);
 
 interface IconButtonProps {
   icon: LucideIcon;

@@ -15,6 +15,12 @@ export function OfflineBanner({ message, className }: OfflineBannerProps) {
   const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
-    <Banner tone="warning" icon={WifiOff} title="You’re offline" message={message} className={className} />
+    <Banner
+      tone="warning"
+      icon={WifiOff}
+      title="You’re offline"
+      message={message}
+      className={className}
+    />
   );
 }

@@ -26,7 +26,12 @@ export function ProgressBar({ fraction, label, tone = 'accent', className }: Pro
       aria-valuenow={percent}
       className={cx('h-1.5 overflow-hidden rounded-full bg-outline', className)}
     >
-      <Animated.View style={[{ height: '100%', borderRadius: radii.xs, backgroundColor: colors[tone] }, widthStyle]} />
+      <Animated.View
+        style={[
+          { height: '100%', borderRadius: radii.xs, backgroundColor: colors[tone] },
+          widthStyle,
+        ]}
+      />
     </View>
   );
 }

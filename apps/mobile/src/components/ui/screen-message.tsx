@@ -17,7 +17,14 @@ interface ScreenMessageProps {
 }
 
 /** The empty or error state of a screen, centered in the available space. */
-export function ScreenMessage({ title, message, icon, tone, illustration, children }: ScreenMessageProps) {
+export function ScreenMessage({
+  title,
+  message,
+  icon,
+  tone,
+  illustration,
+  children,
+}: ScreenMessageProps) {
   return (
     <View className="grow items-center justify-center gap-5 py-6">
       {illustration}

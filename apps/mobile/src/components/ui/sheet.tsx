@@ -61,12 +61,22 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
-        <View aria-modal className="gap-4 px-screen" style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}>
+        <View
+          aria-modal
+          className="gap-4 px-screen"
+          style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+        >
           <View className="flex-row items-center gap-2">
             <Text role="heading" variant="title" className="flex-1">
               {title}
             </Text>
-            <IconButton icon={X} label="Close" tone="secondary" className="-mr-2.5" onPress={onClose} />
+            <IconButton
+              icon={X}
+              label="Close"
+              tone="secondary"
+              className="-mr-2.5"
+              onPress={onClose}
+            />
           </View>
           {children}
         </View>

@@ -10,9 +10,18 @@ interface SilhouetteProps {
 }
 
 /** The brand mark: a solid figure with a question mark. */
-export function Silhouette({ size, color = colors.accent, questionColor = colors['on-accent'] }: SilhouetteProps) {
+export function Silhouette({
+  size,
+  color = colors.accent,
+  questionColor = colors['on-accent'],
+}: SilhouetteProps) {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${silhouette.viewBoxSize} ${silhouette.viewBoxSize}`}>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox={`0 0 ${silhouette.viewBoxSize} ${silhouette.viewBoxSize}`}
+    >
       <Path d={silhouette.figurePath} fill={color} />
       <Path
         d={silhouette.questionPath}

@@ -22,7 +22,9 @@ export function Skeleton({ className }: { className: string }) {
 
   return (
     <View aria-hidden className={cx('overflow-hidden', className)}>
-      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.raised }, pulseStyle]} />
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.raised }, pulseStyle]}
+      />
     </View>
   );
 }

@@ -27,10 +27,21 @@ export function ToastHost() {
 
   const Icon = toast && TONE_ICONS[toast.tone];
   return (
-    <View className="absolute inset-x-screen items-center" style={{ top: insets.top + 8, pointerEvents: 'none' }}>
+    <View
+      className="absolute inset-x-screen items-center"
+      style={{ top: insets.top + 8, pointerEvents: 'none' }}
+    >
       {toast && Icon && (
-        <Animated.View key={toast.message} entering={FadeInUp} exiting={FadeOutUp} style={{ maxWidth: '100%' }}>
-          <View role="status" className="flex-row items-center gap-2.5 rounded-md border border-outline bg-raised px-4 py-3">
+        <Animated.View
+          key={toast.message}
+          entering={FadeInUp}
+          exiting={FadeOutUp}
+          style={{ maxWidth: '100%' }}
+        >
+          <View
+            role="status"
+            className="flex-row items-center gap-2.5 rounded-md border border-outline bg-raised px-4 py-3"
+          >
             <Icon size={18} color={colors[toast.tone]} />
             <Text variant="label" className="shrink">
               {toast.message}

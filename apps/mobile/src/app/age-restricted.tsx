@@ -1,0 +1,1 @@
+export { AgeRestrictedScreen as default } from '@/screens/age-restricted/age-restricted-screen';

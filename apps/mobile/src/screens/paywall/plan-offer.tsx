@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { LegalLinks } from '@/components/legal-links';
+import { SilhouetteGroup } from '@/components/silhouette-group';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useBillingActions } from '@/components/use-billing-actions';
+import { navigateBack } from '@/navigation/navigate-back';
+import type { Plan } from '@/services/billing/billing';
+import { useIsOnline } from '@/stores/context';
+
+import { PaywallBenefits } from './paywall-benefits';
+import { PlanCard } from './plan-card';
+import { describeBillingTerms } from './plan-text';
+
+/** Below this window height the prices need the illustration's space. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
+
+/** Shows skeletons while `plans` is empty. */
+export function PlanOffer({ plans }: { plans: Plan[] }) {
+  const isOnline = useIsOnline();
+  const { activeAction, notice, purchasePlan, restorePurchases } = useBillingActions(navigateBack);
+  const [selectedPlanId, setSelectedPlanId] = useState<string>();
+  const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const isTallScreen = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isLocked = !isOnline || activeAction !== null;
+
+  const restoreButton = (
+    <Button
+      label="Restore"
+      variant="link"
+      size="compact"
+      busy={activeAction === 'restore'}
+      disabled={isLocked}
+      onPress={restorePurchases}
+    />
+  );
+  const footer = (
+    <>
+      {notice && <Banner {...notice} />}
+      {selectedPlan && (
+        <Text variant="caption" tone="secondary" className="text-center">
+          {describeBillingTerms(selectedPlan)}
+        </Text>
+      )}
+      <Button
+        label={selectedPlan?.trialEligible ? 'Start free trial' : 'Subscribe'}
+        busy={activeAction === 'purchase'}
+        disabled={isLocked || !selectedPlan}
+        onPress={() => selectedPlan && purchasePlan(selectedPlan.id)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader backIcon={X} backLabel="Close" trailing={restoreButton} />}
+      footer={footer}
+      contentClassName="justify-center gap-5"
+    >
+      <OfflineBanner message="Connect to the internet to subscribe." />
+      <View className="gap-3">
+        {isTallScreen && <SilhouetteGroup size={84} />}
+        <Text role="heading" variant="heading" className="text-center">
+          Keep them guessing
+        </Text>
+        <PaywallBenefits />
+      </View>
+      <View role="radiogroup" aria-label="Plans" aria-busy={!selectedPlan} className="gap-2.5">
+        {plans.map((plan) => (
+          <PlanCard
+            key={plan.id}
+            plan={plan}
+            selected={plan === selectedPlan}
+            disabled={activeAction !== null}
+            onPress={() => setSelectedPlanId(plan.id)}
+          />
+        ))}
+        {!selectedPlan &&
+          [0, 1].map((index) => <Skeleton key={index} className="h-[98px] rounded-md" />)}
+      </View>
+      <View>
+        <Text variant="caption" tone="secondary" className="text-center">
+          Cancel in your store settings at least 24 hours before a trial or period ends. Unused
+          videos don’t carry over.
+        </Text>
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+
+export interface NetworkMonitor {
+  /** Reports the current connection state, then every change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export const deviceNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    // An unknown state counts as connected; a failing request corrects it.
+    const report = ({ isConnected }: { isConnected?: boolean }) => listener(isConnected !== false);
+    getNetworkStateAsync().then(report, () => report({}));
+    const subscription = addNetworkStateListener(report);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,33 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type Account = Schemas['Account'];
+export type AppleSignInRequest = Schemas['AppleSignInRequest'];
+export type AuthProvider = Schemas['AuthProvider'];
+export type CodeDelivery = Schemas['CodeDelivery'];
+export type CodeSignInRequest = Schemas['CodeSignInRequest'];
+export type Consent = Schemas['Consent'];
+export type Entitlement = Schemas['Entitlement'];
+export type EntitlementState = Schemas['EntitlementState'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type FailureCode = Schemas['FailureCode'];
+export type Health = Schemas['Health'];
+export type IdentitySignInRequest = Schemas['IdentitySignInRequest'];
+export type MaskCandidate = Schemas['MaskCandidate'];
+export type MaskColor = Schemas['MaskColor'];
+export type MaskPreview = Schemas['MaskPreview'];
+export type MaskPreviewRequest = Schemas['MaskPreviewRequest'];
+export type PlanList = Schemas['PlanList'];
+export type Project = Schemas['Project'];
+export type ProjectList = Schemas['ProjectList'];
+export type ProjectMode = Schemas['ProjectMode'];
+export type ProjectRequest = Schemas['ProjectRequest'];
+export type ProjectResult = Schemas['ProjectResult'];
+export type ProjectStatus = Schemas['ProjectStatus'];
+export type ProjectStatusEvent = Schemas['ProjectStatusEvent'];
+export type Shape = Schemas['Shape'];
+export type SignInResponse = Schemas['SignInResponse'];
+export type User = Schemas['User'];
+export type PlanAllowance = Schemas['Plan'];
