@@ -7,6 +7,8 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from pathlib import Path
 
+import cv2
+
 from whozit.engine.outline import Outline
 from whozit.engine.rendering.clip import Clip
 from whozit.engine.rendering.framing import compute_output_size
@@ -24,6 +26,10 @@ from whozit.engine.video.geometry import Size
 from whozit.engine.video.muxing import join_sections
 from whozit.engine.video.source import Source, probe_source
 from whozit.engine.video.timeline import Timeline, plan_timeline
+
+# The stages run on threads of their own. OpenCV's pool would busy-wait between their short calls,
+# which triples the CPU time of color conversion.
+cv2.setNumThreads(1)
 
 
 def render_video(

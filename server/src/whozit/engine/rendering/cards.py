@@ -25,6 +25,7 @@ CARD_ALIGNMENTS = [(x, y) for x in (0.5, 0.15, 0.85, 0, 1) for y in (0.5, 0, 1)]
 # A later alignment must uncover this much more of the subject than the one before it.
 ALIGNMENT_PENALTY = 0.015
 PLACEMENT_REDUCTION = 8
+MAX_ROW_WEIGHT = 30
 
 
 def generate_question_card(still: Still, artwork: Artwork, frame_count: int) -> Iterator[Picture]:
@@ -70,9 +71,10 @@ def _position_card(still: Still, card_size: Size, safe_area: Rectangle) -> tuple
     weights = np.zeros(frame_size[::-1] // PLACEMENT_REDUCTION, np.float32)
     polygons = [(polygon / PLACEMENT_REDUCTION).astype(np.int32) for polygon in still.polygons]
     cv2.fillPoly(weights, polygons, (1,))
-    # The top of a silhouette, usually the head, matters most.
-    subject_rows = weights.any(axis=1)
-    weights[subject_rows] *= np.geomspace(8, 1, subject_rows.sum())[:, np.newaxis]
+    # The top of a silhouette, usually the head, matters most, however narrow it is.
+    widths = weights.sum(axis=1)
+    rows = np.flatnonzero(widths)
+    weights[rows] *= (np.geomspace(MAX_ROW_WEIGHT, 1, len(rows)) / widths[rows])[:, np.newaxis]
     width, height = (side // PLACEMENT_REDUCTION for side in card_size)
     costs = [
         weights[y : y + height, x : x + width].sum() / max(weights.sum(), 1)

@@ -20,7 +20,7 @@
 
 // Scripts without spaces, and emoji, have break opportunities within a run of characters.
 #let unbreakable-run = regex(
-  "[^\s\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]+",
+  "[^\s\x{200b}\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]+",
 )
 #let allow-breaks(string) = string.clusters().join("\u{200b}")
 
@@ -44,7 +44,11 @@
 
 // Returns the question with extra break opportunities wherever it cannot otherwise fit `width`.
 #let make-breakable(size, width) = {
-  let string = options.question.replace(unbreakable-run, run => {
+  // Korean has spaces between words, so keep the syllables of a word on one line.
+  let string = options.question.replace(regex("\p{Hangul}+"), word => {
+    word.text.clusters().join("\u{2060}")
+  })
+  string = string.replace(unbreakable-run, run => {
     if measure-width(run.text, size) > width { allow-breaks(run.text) } else { run.text }
   })
   let overflows = measure-width(string, size) > 1.1 * width * count-lines(string, size, width)
@@ -62,6 +66,7 @@
 
   let line-count = count-lines(string, size, width)
   let min-width = calc.max(
+    size,
     measure-longest-run(string, size),
     measure-width(string, size) / line-count,
   )

@@ -3,6 +3,7 @@
 from collections.abc import Generator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
+from functools import partial
 
 from whozit.engine.outline import Outline
 from whozit.engine.rendering.composition import (
@@ -19,7 +20,7 @@ from whozit.engine.video.encoding import PictureWriter
 from whozit.engine.video.frame_index import FrameIndex
 from whozit.engine.video.geometry import Rectangle, Size
 from whozit.engine.video.picture import Picture, Plane
-from whozit.engine.video.prefetching import prefetch_items
+from whozit.engine.video.prefetching import prefetch_results
 from whozit.engine.video.timeline import Timeline
 
 
@@ -61,7 +62,7 @@ def render_clip(
     stills = {}
     display_size, frame_rate = clip.index.source.display_size, float(clip.timeline.frame_rate)
     windows = plan_windows(clip.outlines, display_size, clip.size, frame_rate)
-    with prefetch_items(_generate_contents(clip, windows)) as contents:
+    with closing(_generate_contents(clip, windows)) as contents:
         for position, (content, outline) in enumerate(zip(contents, clip.outlines, strict=True)):
             if write_uncovered:
                 write_uncovered(pad_picture(content.picture, clip.size))
@@ -77,5 +78,7 @@ def render_clip(
 
 def _generate_contents(clip: Clip, windows: Sequence[Rectangle]) -> Generator[Content, None, None]:
     with closing(decode_frames(clip.index, clip.timeline.frame_numbers)) as frames:
-        for frame, window in zip(frames, windows, strict=True):
-            yield extract_content(frame, clip.index.source.orientation, window, clip.size)
+        yield from prefetch_results(
+            partial(extract_content, frame, clip.index.source.orientation, window, clip.size)
+            for frame, window in zip(frames, windows, strict=True)
+        )

@@ -44,7 +44,7 @@ def plan_positions(
         for _ in range(SMOOTHING_ITERATIONS):
             constrained = positions.clip(preferred_lower, preferred_upper)
             positions = _smooth_positions(constrained, sigma_seconds * frame_rate)
-    return positions.clip(lower, upper)
+    return np.asarray(positions.clip(lower, upper), np.float64)
 
 
 def _smooth_positions(positions: Positions, sigma: float) -> Positions:

@@ -11,12 +11,7 @@ from whozit.engine.rendering.palette import get_accent_color
 from whozit.engine.rendering.soundtrack import count_card_frames
 from whozit.engine.rendering.typesetting import typeset_artwork
 from whozit.engine.request import RenderRequest
-from whozit.engine.video.encoding import (
-    CARD_X264_PARAMETERS,
-    FOOTAGE_X264_PARAMETERS,
-    PictureWriter,
-    open_video_encoder,
-)
+from whozit.engine.video.encoding import PictureWriter, open_video_encoder
 from whozit.engine.video.picture import Picture
 
 
@@ -37,8 +32,8 @@ def render_sections(
     written_count = 0
 
     @contextmanager
-    def open_section(path: Path, x264_parameters: str) -> Iterator[PictureWriter]:
-        with open_video_encoder(path, clip.size, frame_rate, x264_parameters) as write_picture:
+    def open_section(path: Path) -> Iterator[PictureWriter]:
+        with open_video_encoder(path, clip.size, frame_rate) as write_picture:
 
             def write_and_report(picture: Picture) -> None:
                 nonlocal written_count
@@ -53,13 +48,13 @@ def render_sections(
         for name in ("question", "masked", "countdown", "reveal")
     ]
     if game is None:
-        with open_section(masked_path, FOOTAGE_X264_PARAMETERS) as write_masked:
+        with open_section(masked_path) as write_masked:
             stills = render_clip(clip, write_masked)
         return Sections([masked_path], frame_count, stills.target.picture)
 
     with (
-        open_section(masked_path, FOOTAGE_X264_PARAMETERS) as write_masked,
-        open_section(reveal_path, FOOTAGE_X264_PARAMETERS) as write_uncovered,
+        open_section(masked_path) as write_masked,
+        open_section(reveal_path) as write_uncovered,
     ):
         stills = render_clip(clip, write_masked, write_uncovered)
     artwork = typeset_artwork(game, request.shape, clip.size, get_accent_color(request.mask_color))
@@ -67,7 +62,7 @@ def render_sections(
         (question_path, generate_question_card(stills.cover, artwork, question_count)),
         (countdown_path, generate_countdown(stills.last, artwork, countdown_count)),
     ):
-        with open_section(path, CARD_X264_PARAMETERS) as write_card:
+        with open_section(path) as write_card:
             for picture in pictures:
                 write_card(picture)
     return Sections(paths, frame_count, stills.target.picture)

@@ -40,7 +40,7 @@ def build_game_soundtrack(clip: Samples, game: GameOptions, frame_rate: Fraction
 def _fade_edges(samples: Samples) -> Samples:
     positions = np.arange(samples.shape[1], dtype=np.float32)
     gain = np.minimum(positions, positions[::-1]) / (FADE_SECONDS * SAMPLE_RATE)
-    return (samples * gain.clip(0, 1)).astype(np.float32)
+    return np.asarray(samples * gain.clip(0, 1), np.float32)
 
 
 def _synthesize_tick(frequency_hertz: float) -> Samples:

@@ -119,11 +119,12 @@ class _ToneMappingConverter:
 
     # That difference is signed, and stored in 8 bits around this value.
     _ZERO_OFFSET = 128
+    # Luma rows converted at a time, so that the intermediate arrays stay in the CPU's cache.
+    _STRIP_HEIGHT = 128
 
     def __init__(self, color: ColorFormat, to_rgb: Matrix) -> None:
         self._mapper = ToneMapper(color.transfer, color.primaries)
         self._to_rgb = TABLE_MAXIMUM * to_rgb[:3]
-        self._to_yuv = (RGB_TO_YUV @ np.diag([*[1 / TABLE_MAXIMUM] * 3, 1]))[:3]
         ramp = np.arange(256 if color.bit_depth == 8 else 65536, dtype=np.uint16)[np.newaxis]
         neutral = np.full_like(ramp, 1 << (color.bit_depth - 1))
         self._gray_table = self._map_samples([ramp, neutral, neutral])[0]
@@ -131,10 +132,20 @@ class _ToneMappingConverter:
     def _map_samples(self, planes: Sequence[Plane]) -> Sequence[Plane]:
         samples = cv2.merge(planes).astype(np.uint16, copy=False)
         rgb = self._mapper.map_colors(cv2.transform(samples, self._to_rgb))
-        return cv2.split(cv2.transform(rgb, self._to_yuv).astype(np.uint8))
+        return cv2.split(cv2.convertScaleAbs(cv2.transform(rgb, RGB_TO_YUV[:3])))
 
     def convert_planes(self, planes: Sequence[Plane]) -> Sequence[Plane]:
-        luma, u, v = planes
+        converted = [np.empty(plane.shape, np.uint8) for plane in planes]
+        for top in range(0, len(planes[0]), self._STRIP_HEIGHT):
+            bottom = top + self._STRIP_HEIGHT
+            strips = [slice(top // step, bottom // step) for step in (1, 2, 2)]
+            luma, u, v = (plane[strip] for plane, strip in zip(planes, strips, strict=True))
+            results = self._convert_strip(luma, u, v)
+            for plane, strip, result in zip(converted, strips, results, strict=True):
+                plane[strip] = result
+        return converted
+
+    def _convert_strip(self, luma: Plane, u: Plane, v: Plane) -> Sequence[Plane]:
         half_luma = cv2.resize(luma, u.shape[::-1], interpolation=cv2.INTER_AREA)
         mapped_luma, new_u, new_v = self._map_samples([half_luma, u, v])
         half_gray = cv2.LUT(half_luma, self._gray_table)

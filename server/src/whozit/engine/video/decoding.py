@@ -12,7 +12,7 @@ from whozit.engine.video.frame_index import FrameIndex
 
 # Each thread holds frames of its own, so memory use grows with the count.
 MAX_DECODER_THREADS = 6
-# A packet can yield no frame, for example before the first keyframe or in a damaged file.
+# A packet can yield no frame, for example before the first keyframe.
 MAX_SUBSTITUTION_SECONDS = 0.5
 
 
@@ -21,8 +21,8 @@ def decode_frames(
 ) -> Generator[VideoFrame, None, None]:
     """Yield one frame for each of the nondecreasing `frame_numbers`.
 
-    A frame that cannot be decoded is replaced by its predecessor, as in a player, and by the same
-    one on every call.
+    A packet that yields no frame is represented by the preceding frame, the same on every call.
+    A packet that the decoder rejects raises ProcessingError with `unsupported_format`.
     """
     source = index.source
     with open_container(source.path, rewrite_edit_list=source.rewrite_edit_list) as container:

@@ -13,28 +13,30 @@ from whozit.engine.video.audio import SAMPLE_RATE, Samples
 from whozit.engine.video.geometry import Size
 from whozit.engine.video.picture import Picture
 
-# `stitchable` makes the parameter sets independent of the content and the rate control, so that
-# sections can be joined without re-encoding. `qpmax` bounds the error on grainy footage.
-COMMON_X264_PARAMETERS = "stitchable=1:qpmax=23"
-FOOTAGE_X264_PARAMETERS = COMMON_X264_PARAMETERS
-# Mostly still pictures need little analysis. These values leave the parameter sets unchanged.
-CARD_X264_PARAMETERS = COMMON_X264_PARAMETERS + ":me=dia:subme=1:b-adapt=0:scenecut=0"
+X264_OPTIONS = {
+    "preset": "superfast",
+    # A constant quantizer bounds the error on any footage, which CRF does not, and needs no
+    # lookahead. `stitchable` makes the parameter sets independent of the content, so that sections
+    # can be joined without re-encoding.
+    "x264-params": "qp=20:pbratio=1.15:bframes=1:b-adapt=0:scenecut=0:weightp=0:stitchable=1",
+}
+# With one consecutive B-frame, a frame is decoded at most this many frames before it is presented.
+REORDER_DEPTH = 1
+KEYFRAME_INTERVAL_SECONDS = 4
 AUDIO_BIT_RATE_PER_CHANNEL = 96_000
 
 PictureWriter = Callable[[Picture], None]
 
 
 @contextmanager
-def open_video_encoder(
-    path: Path, size: Size, frame_rate: Fraction, x264_parameters: str
-) -> Iterator[PictureWriter]:
+def open_video_encoder(path: Path, size: Size, frame_rate: Fraction) -> Iterator[PictureWriter]:
     """Yield a function that appends one frame. A picture may be modified after the call."""
     with av.open(path, "w", format="mp4") as container:
-        options = {"preset": "veryfast", "crf": "18", "x264-params": x264_parameters}
-        stream = container.add_stream("libx264", frame_rate, options)
+        stream = container.add_stream("libx264", frame_rate, X264_OPTIONS)
         codec = stream.codec_context
         codec.width, codec.height = size
         codec.pix_fmt = "yuv420p"
+        codec.gop_size = round(KEYFRAME_INTERVAL_SECONDS * frame_rate)
         codec.thread_type = "FRAME"
         codec.color_range = ColorRange.MPEG
         codec.colorspace = Colorspace.ITU709

@@ -11,8 +11,7 @@ import av
 from av.container import InputContainer
 from av.packet import Packet
 
-# With pyramidal B-frames, a frame is decoded at most this many frames before it is presented.
-REORDER_DEPTH = 2
+from whozit.engine.video.encoding import REORDER_DEPTH
 
 
 def join_sections(

@@ -10,7 +10,7 @@ from whozit.engine.video.geometry import Size
 
 # A two-dimensional array of samples. OpenCV's stubs do not preserve the element type.
 Plane = NDArray[Any]
-Matrix = NDArray[np.float64]
+Matrix = NDArray[np.floating[Any]]
 
 BT709_LUMA_WEIGHTS = (0.2126, 0.0722)
 BLACK = (16, 128, 128)

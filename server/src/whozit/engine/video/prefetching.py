@@ -1,25 +1,26 @@
-"""Overlapping a producer with its consumer."""
+"""Computing a stream's items ahead of their consumer."""
 
 from collections import deque
-from collections.abc import Generator, Iterator
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing, contextmanager
+from collections.abc import Callable, Generator, Iterable
+from concurrent.futures import Future, ThreadPoolExecutor
 from typing import TypeVar
 
-Item = TypeVar("Item")
+Result = TypeVar("Result")
 
+THREAD_COUNT = 3
 PREFETCH_COUNT = 4
 
 
-@contextmanager
-def prefetch_items(items: Generator[Item, None, None]) -> Iterator[Iterator[Item]]:
-    """Advance `items`, none of which is None, on a thread that ends with the block."""
-    with closing(items), ThreadPoolExecutor(1, "prefetch") as executor:
+def prefetch_results(tasks: Iterable[Callable[[], Result]]) -> Generator[Result, None, None]:
+    """Run `tasks` on threads and yield their results in order. Closing ends the threads.
 
-        def iterate_items() -> Iterator[Item]:
-            pending = deque(executor.submit(next, items, None) for _ in range(PREFETCH_COUNT))
-            while (item := pending.popleft().result()) is not None:
-                pending.append(executor.submit(next, items, None))
-                yield item
-
-        yield iterate_items()
+    Unlike `Executor.map`, this holds a bounded number of tasks and results.
+    """
+    pending: deque[Future[Result]] = deque()
+    with ThreadPoolExecutor(THREAD_COUNT, "prefetch") as executor:
+        for task in tasks:
+            pending.append(executor.submit(task))
+            if len(pending) > PREFETCH_COUNT:
+                yield pending.popleft().result()
+        while pending:
+            yield pending.popleft().result()

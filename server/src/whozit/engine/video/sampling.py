@@ -1,12 +1,13 @@
 """From a decoded frame to a Picture: crop, scale, convert the colors, turn upright."""
 
 import math
+from functools import partial
 
 import cv2
 import numpy as np
 from av.video.frame import VideoFrame
 from av.video.plane import VideoPlane
-from av.video.reformatter import ColorRange, Colorspace
+from av.video.reformatter import ColorRange, Colorspace, VideoReformatter
 
 from whozit.engine.video.color import ColorFormat, get_color_converter
 from whozit.engine.video.geometry import Orientation, Rectangle, Size
@@ -41,15 +42,15 @@ def _convert_to_native_format(frame: VideoFrame) -> VideoFrame:
     if frame.format.name in NATIVE_PIXEL_FORMATS:
         return frame
     pixel_format = "yuv420p10le" if frame.format.components[0].bits > 8 else "yuv420p"
+    # A repeated frame is converted on several threads, so its own reformatter cannot be used.
+    convert_frame = partial(VideoReformatter().reformat, frame, format=pixel_format, threads=1)
     if frame.format.is_rgb or frame.format.has_palette:
-        return frame.reformat(
-            format=pixel_format, dst_colorspace=Colorspace.ITU709, dst_color_range=ColorRange.MPEG
-        )
-    return frame.reformat(format=pixel_format)
+        return convert_frame(dst_colorspace=Colorspace.ITU709, dst_color_range=ColorRange.MPEG)
+    return convert_frame()
 
 
 def _get_samples(plane: VideoPlane, bit_depth: int) -> Plane:
-    samples = np.frombuffer(plane, np.uint8 if bit_depth == 8 else np.uint16)
+    samples: Plane = np.frombuffer(memoryview(plane), np.uint8 if bit_depth == 8 else np.uint16)
     return samples.reshape(plane.height, -1)[:, : plane.width]
 
 

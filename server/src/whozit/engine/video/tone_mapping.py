@@ -1,6 +1,7 @@
 """Transfer curves, gamut conversion and the HDR-to-SDR tone curve, as lookup tables."""
 
 from collections.abc import Callable
+from functools import reduce
 
 import cv2
 import numpy as np
@@ -19,7 +20,9 @@ HLG_PEAK_NITS = 1000
 HLG_SYSTEM_GAMMA = 1.2
 PQ_PEAK_NITS = 10000
 # Light below this fraction of reference white is unchanged; brighter light is compressed.
-KNEE = 0.5
+KNEE = 0.35
+# Light of this luminance or more becomes SDR white.
+WHITE_POINT_NITS = 1000
 
 # The x, y chromaticities of red, green and blue. All three gamuts have the D65 white point.
 BT709_GAMUT = ((0.64, 0.33), (0.30, 0.60), (0.15, 0.06))
@@ -43,10 +46,11 @@ def _decode_pq(signal: Values) -> Values:
 
 
 def _compress_highlights(nits: Values) -> Values:
-    """Return SDR display light: linear up to KNEE, then a Reinhard shoulder that approaches 1."""
-    light = nits / REFERENCE_WHITE_NITS
+    """Return SDR display light: linear up to KNEE, then a Reinhard shoulder that ends at 1."""
+    light = np.minimum(nits, WHITE_POINT_NITS) / REFERENCE_WHITE_NITS
+    curvature = 1 / (1 - KNEE) - 1 / (WHITE_POINT_NITS / REFERENCE_WHITE_NITS - KNEE)
     excess = np.maximum(light - KNEE, 0)
-    return np.minimum(light, KNEE) + excess / (1 + excess / (1 - KNEE))
+    return np.minimum(light, KNEE) + excess / (1 + curvature * excess)
 
 
 Curve = Callable[[Values], Values]
@@ -68,16 +72,22 @@ def _build_rgb_to_xyz_matrix(gamut: tuple[tuple[float, float], ...]) -> Matrix:
 
 
 class ToneMapper:
-    """Converts 16-bit R'G'B' of any transfer and gamut to 16-bit BT.709 R'G'B'."""
+    """Converts 16-bit R'G'B' of any transfer and gamut to BT.709 R'G'B' in 0-1.
+
+    The tone curve sets one gain per pixel, from its brightest channel. Applying it to each channel
+    would shift hues and bleach bright colors such as the sky's.
+    """
 
     def __init__(self, transfer: int, primaries: int) -> None:
         decode_signal, map_to_display = HDR_CURVES.get(transfer, SDR_CURVES)
         ramp = np.linspace(0, 1, TABLE_MAXIMUM + 1)
         # Linear light is scaled so that its square root, which keeps the shadows precise, is the
-        # index into the second table.
+        # index into the other two tables.
         self._linear_table = (decode_signal(ramp) * TABLE_MAXIMUM**2).astype(np.float32)
-        signal = map_to_display(ramp**2) ** (1 / DISPLAY_GAMMA)
-        self._signal_table = np.rint(signal * TABLE_MAXIMUM).astype(np.uint16)
+        light = np.maximum(ramp**2, np.finfo(np.float64).tiny)
+        self._gamma_table = (light ** (1 / DISPLAY_GAMMA)).astype(np.float32)
+        gain = (map_to_display(light) / light) ** (1 / DISPLAY_GAMMA)
+        self._gain_table = gain.astype(np.float32)
         self._gamut_matrix = np.linalg.solve(
             _build_rgb_to_xyz_matrix(BT709_GAMUT),
             _build_rgb_to_xyz_matrix(WIDE_GAMUTS.get(primaries, BT709_GAMUT)),
@@ -86,4 +96,7 @@ class ToneMapper:
     def map_colors(self, rgb: Plane) -> Plane:
         light = cv2.transform(cv2.LUT(rgb, self._linear_table), self._gamut_matrix)
         np.clip(light, 0, TABLE_MAXIMUM**2, out=light)
-        return cv2.LUT(cv2.sqrt(light, light).astype(np.uint16), self._signal_table)
+        indices = cv2.sqrt(light, light).astype(np.uint16)
+        gain = cv2.LUT(reduce(cv2.max, cv2.split(indices)), self._gain_table)
+        signal = cv2.LUT(indices, self._gamma_table, light)
+        return cv2.multiply(signal, cv2.cvtColor(gain, cv2.COLOR_GRAY2RGB), signal)
