@@ -29,6 +29,8 @@ module.exports = {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@dev/(.*)$': '<rootDir>/../../dev/$1',
+      // The entry that Metro uses. In the CommonJS build, worklets capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

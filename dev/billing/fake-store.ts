@@ -20,7 +20,8 @@ const PLANS = [
 ] as const;
 const TRIAL: Plan['trial'] = { duration: { count: 7, unit: 'day' }, allowance: 3 };
 
-export type FakeStoreState = EntitlementState | 'unreachable';
+type Outage = 'unreachable' | 'unsupported';
+type FakeStoreState = EntitlementState | Outage;
 
 const STATE_CHOICES: Choice<FakeStoreState>[] = [
   { value: 'trial', label: 'Trial' },
@@ -33,21 +34,23 @@ const STATE_CHOICES: Choice<FakeStoreState>[] = [
     detail: 'The store forgets the subscription; an account keeps its plan.',
   },
   { value: 'unreachable', label: 'Store unreachable' },
+  { value: 'unsupported', label: 'Not sold on this device' },
 ];
 
 interface StoreData {
   subscription: DevSubscription | null;
-  isReachable: boolean;
+  outage?: Outage;
 }
 
 async function readData(): Promise<StoreData> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
-  return json ? (JSON.parse(json) as StoreData) : { subscription: null, isReachable: true };
+  return json ? (JSON.parse(json) as StoreData) : { subscription: null };
 }
 
 async function readDataIfReachable(): Promise<StoreData> {
   const data = await readData();
-  if (!data.isReachable) throw new BillingError('unavailable');
+  if (data.outage)
+    throw new BillingError('unavailable', { isPermanent: data.outage === 'unsupported' });
   return data;
 }
 
@@ -67,13 +70,14 @@ async function saveSubscription(
     state,
     purchasedAtMs: continuesPeriod ? previous.purchasedAtMs : Date.now(),
   };
-  await writeData({ subscription, isReachable: true });
+  await writeData({ subscription });
   return formatDevReceipt(subscription);
 }
 
 export async function setFakeStoreState(state: FakeStoreState): Promise<void> {
-  if (state === 'unreachable') await writeData({ ...(await readData()), isReachable: false });
-  else if (state === 'none') await writeData({ subscription: null, isReachable: true });
+  if (state === 'unreachable' || state === 'unsupported')
+    await writeData({ ...(await readData()), outage: state });
+  else if (state === 'none') await writeData({ subscription: null });
   else await saveSubscription(state);
 }
 

@@ -5,11 +5,11 @@ import { test as base, expect } from '@playwright/test';
 import { API_URL, SCREENSHOT_DIRECTORY } from './environment';
 import { createTestUser, type TestUser } from './test-user';
 
-const SCREENSHOT_VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
+const PHONES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 ];
-const SETTLE_DURATION_MS = 500;
+const SETTLE_DURATION_MS = 700;
 
 interface Fixtures {
   user: TestUser;
@@ -29,20 +29,18 @@ export const test = base.extend<Fixtures>({
 
   user: ({ page }, use) => use(createTestUser(page)),
 
-  capture: ({ page }, use) =>
-    use(async (name) => {
-      for (const viewport of SCREENSHOT_VIEWPORTS) {
+  async capture({ page }, use) {
+    const devTools = await page.context().newCDPSession(page);
+    await use(async (name) => {
+      for (const { viewport, insets } of PHONES) {
         await page.setViewportSize(viewport);
+        await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await page.waitForTimeout(SETTLE_DURATION_MS);
-        await page.screenshot({
-          path: path.join(
-            SCREENSHOT_DIRECTORY,
-            `${viewport.width}x${viewport.height}`,
-            `${name}.png`,
-          ),
-        });
+        const sizeName = `${viewport.width}x${viewport.height}`;
+        await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, sizeName, `${name}.png`) });
       }
-    }),
+    });
+  },
 });
 
 export { expect };

@@ -6,15 +6,14 @@ import { useStore } from 'zustand';
 import { useStores } from '@/stores/context';
 
 import { STACK_OPTIONS } from './stack-options';
+import { useEntryRoute } from './use-entry-route';
 
 const GATE_OPTIONS = { animation: 'fade' } as const;
 
 /** Exactly one guard is open at a time; the router redirects to it when the state changes. */
 export function RootNavigator() {
-  const { session, ageGate } = useStores();
-  const isRestored = useStore(session, (state) => state.isRestored);
-  const isSignedIn = useStore(session, (state) => state.userId !== null);
-  const ageAnswer = useStore(ageGate, (state) => state.answer);
+  const isRestored = useStore(useStores().session, (state) => state.isRestored);
+  const entryRoute = useEntryRoute();
 
   useEffect(() => {
     if (isRestored) SplashScreen.hide();
@@ -23,16 +22,16 @@ export function RootNavigator() {
   if (!isRestored) return null;
   return (
     <Stack screenOptions={STACK_OPTIONS}>
-      <Stack.Protected guard={isSignedIn}>
+      <Stack.Protected guard={entryRoute === '/'}>
         <Stack.Screen name="(signed-in)" options={GATE_OPTIONS} />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn && ageAnswer === 'unanswered'}>
+      <Stack.Protected guard={entryRoute === '/welcome'}>
         <Stack.Screen name="welcome" options={GATE_OPTIONS} />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn && ageAnswer === 'confirmed'}>
+      <Stack.Protected guard={entryRoute === '/sign-in'}>
         <Stack.Screen name="sign-in" options={GATE_OPTIONS} />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn && ageAnswer === 'declined'}>
+      <Stack.Protected guard={entryRoute === '/age-restricted'}>
         <Stack.Screen name="age-restricted" options={GATE_OPTIONS} />
       </Stack.Protected>
     </Stack>

@@ -100,7 +100,10 @@ export function createSessionStore(
         await returnToWelcome();
       },
 
-      expireSession: () => endSession(true),
+      async expireSession() {
+        // A session proves the confirmation, also when only the keychain survived a reinstall.
+        await Promise.all([ageGate.getState().confirmAge(), endSession(true)]);
+      },
     };
   });
 }

@@ -25,6 +25,12 @@ test('a link cannot skip the age gate', async () => {
   expect(screen).toHavePathname('/welcome');
 });
 
+test('an unknown link offers a way back to Welcome', async () => {
+  await renderApp(undefined, '/no-such-page');
+  await pressButton('Go to Whozit');
+  expect(screen).toHavePathname('/welcome');
+});
+
 test('a decline can be withdrawn before it is confirmed', async () => {
   await renderApp();
   await pressButton('I’m under 18');

@@ -26,7 +26,7 @@ function renderRow({ item }: ListRenderItemInfo<Project>) {
 
 export function HomeScreen() {
   const stores = useStores();
-  const { projects, hasLoadError } = useStore(stores.projects);
+  const { projects, isLoaded, hasLoadError } = useStore(stores.projects);
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasRows = projects.length > 0;
@@ -40,7 +40,7 @@ export function HomeScreen() {
   const listHeader = (
     <View className="gap-3">
       <OfflineBanner message="Your list may be out of date. Creating and downloading need a connection." />
-      {isOnline && hasLoadError && hasRows && (
+      {isOnline && hasLoadError && isLoaded && (
         <Banner
           tone="danger"
           message="We couldn’t refresh your videos."
