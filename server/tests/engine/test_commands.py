@@ -1,4 +1,6 @@
 import shlex
+import subprocess
+import sys
 
 import numpy as np
 import pytest
@@ -101,3 +103,21 @@ def test_track_writes_one_upright_mask_per_frame(tmp_path):
     assert (masks.shape, masks.dtype) == ((30, 160, 90), bool)
     assert masks[:, find_red_pixels(upright)].all()
     assert masks.mean() < 0.1
+
+
+def test_prepare_model_explains_a_missing_checkpoint():
+    environment = {"MODEL_DIRECTORY": "model", "MODEL_CHECKPOINT_PATH": "missing.pt"}
+
+    result = CliRunner().invoke(commands.prepare_model_command, env=environment)
+
+    assert result.exit_code == 1
+    assert "cannot read MODEL_CHECKPOINT_PATH" in result.stderr
+
+
+def test_commands_import_no_web_stack():
+    script = "import sys, whozit.cli, whozit.engine.commands; print(*sys.modules)"
+
+    module_names = subprocess.check_output([sys.executable, "-c", script], text=True).split()
+
+    assert "whozit.engine.pipeline" in module_names
+    assert not {"flask", "sqlalchemy", "celery"} & set(module_names)

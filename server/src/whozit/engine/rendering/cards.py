@@ -36,8 +36,8 @@ def generate_question_card(still: Still, artwork: Artwork, frame_count: int) -> 
 
 
 def generate_countdown(still: Still, artwork: Artwork, frame_count: int) -> Iterator[Picture]:
-    card, (center_x, top) = _compose_card(still, artwork.countdown_card, artwork.safe_area)
-    center = (center_x, top + artwork.scale * DIAL_DIAMETER / 2)
+    card, corner = _compose_card(still, artwork.countdown_card, artwork.safe_area)
+    center = np.add(corner, artwork.scale * DIAL_DIAMETER / 2)
     for position in range(frame_count):
         second, remainder = divmod(position * len(artwork.digits), frame_count)
         growth = min(1, remainder / frame_count / DIGIT_GROWTH_FRACTION)
@@ -51,14 +51,13 @@ def generate_countdown(still: Still, artwork: Artwork, frame_count: int) -> Iter
 
 def _compose_card(
     still: Still, card: Overlay, safe_area: Rectangle
-) -> tuple[Picture, tuple[float, float]]:
-    """Return the card over the dimmed still, and the middle of the card's top edge."""
+) -> tuple[Picture, tuple[int, int]]:
+    """Return the card over the dimmed still, and the card's top-left corner."""
     picture = still.picture.dim(BACKDROP_BRIGHTNESS)
     paint_polygons(picture, still.polygons, still.mask_color)
     left, top = _position_card(still, card.size, safe_area)
-    center_x = left + card.size.width / 2
-    card.draw_onto(picture, center_x, top + card.size.height / 2)
-    return picture, (center_x, top)
+    card.draw_onto(picture, left + card.size.width / 2, top + card.size.height / 2)
+    return picture, (left, top)
 
 
 def _position_card(still: Still, card_size: Size, safe_area: Rectangle) -> tuple[int, int]:

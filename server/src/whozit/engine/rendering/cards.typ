@@ -12,6 +12,7 @@
 #let light = rgb("#f3f5fa")
 #let outline-color = rgb("#303847")
 #let padding = 56pt
+#let corner-radius = 52pt
 
 #set page(width: auto, height: auto, margin: 0pt, fill: none)
 #set text(font: options.font_families, weight: 800, fill: dark, hyphenate: false)
@@ -85,22 +86,7 @@
   bottom-edge: "baseline",
 ))
 
-// A light card with `emblem` centered on its top edge, `overlap` of it inside the card.
-#let card(emblem, diameter, overlap, body) = {
-  let width = calc.max(measure(body).width + 2 * padding, diameter + 200pt)
-  block(width: width, {
-    v(diameter - overlap)
-    block(
-      width: 100%,
-      fill: light,
-      radius: 52pt,
-      inset: (top: overlap + 18pt, bottom: 46pt),
-      align(center, body),
-    )
-    place(top + center, emblem)
-  })
-}
-
+// The question card: tilted, with a badge centered on its top edge.
 #context {
   let diameter = 136pt
   let badge = circle(width: diameter, fill: light, inset: 0pt, place(center + horizon, circle(
@@ -110,23 +96,41 @@
     place(center + horizon, centered-glyphs("?", 88pt, dark)),
   )))
   let question = fit-question(100pt, max-width - 2 * padding - 24pt, 340pt)
-  rotate(-2deg, reflow: true, card(badge, diameter, diameter / 2, question))
+  let width = calc.max(measure(question).width + 2 * padding, diameter + 200pt)
+  rotate(-2deg, reflow: true, block(width: width, {
+    v(diameter / 2)
+    block(
+      width: 100%,
+      fill: light,
+      radius: corner-radius,
+      inset: (top: diameter / 2 + 18pt, bottom: 46pt),
+      align(center, question),
+    )
+    place(top + center, badge)
+  }))
 }
 
 #pagebreak()
+// The countdown card: as high as the dial at its left end, so that it covers little of the subject.
 #context {
   let dial = circle(width: dial-diameter, fill: dark, inset: 0pt, place(center + horizon, circle(
     radius: ring-radius,
     stroke: ring-width + outline-color,
   )))
-  card(dial, dial-diameter, 76pt, stack(
-    text("Lock in your guess", size: 60pt, top-edge: 0.98em, bottom-edge: -0.26em),
-    v(6pt),
-    text(weight: 600, fill: outline-color, fit-question(40pt, 580pt, 130pt)),
+  let heading = text("Lock in your guess", size: 60pt, top-edge: 0.98em, bottom-edge: -0.26em)
+  let question = fit-question(40pt, measure(heading).width, 112pt)
+  let body = stack(spacing: 6pt, heading, text(weight: 600, fill: outline-color, question))
+  pad(left: dial-diameter / 2, y: 14pt, block(
+    height: dial-diameter - 28pt,
+    fill: light,
+    radius: (right: corner-radius),
+    inset: (left: dial-diameter / 2 + 32pt, right: 44pt),
+    align(center + horizon, body),
   ))
+  place(top + left, dial)
 }
 
 #for second in range(options.countdown_seconds, 0, step: -1) {
   let side = 2 * ring-radius - ring-width
-  page(width: side, height: side, centered-glyphs(str(second), 164pt, light))
+  page(width: side, height: side, centered-glyphs(str(second), 128pt, light))
 }

@@ -57,6 +57,8 @@ def render_sections(
         open_section(reveal_path) as write_uncovered,
     ):
         stills = render_clip(clip, write_masked, write_uncovered)
+    # The writers keep their encoders' frame buffers allocated.
+    del write_masked, write_uncovered
     artwork = typeset_artwork(game, request.shape, clip.size, get_accent_color(request.mask_color))
     for path, pictures in (
         (question_path, generate_question_card(stills.cover, artwork, question_count)),

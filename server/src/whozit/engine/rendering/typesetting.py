@@ -17,9 +17,9 @@ from whozit.engine.video.geometry import Rectangle, Size
 # Lengths are in pixels of an output with this short side.
 DESIGN_SHORT_SIDE = 1080
 MAX_CARD_WIDTH = 940
-DIAL_DIAMETER = 340
-RING_RADIUS = 138
-RING_WIDTH = 24
+DIAL_DIAMETER = 270
+RING_RADIUS = 108
+RING_WIDTH = 20
 POINTS_PER_INCH = 72
 
 # Social apps cover the top 14%, the bottom 35% and the outer 6% of a tall video.

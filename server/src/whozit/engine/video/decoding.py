@@ -1,6 +1,5 @@
 """Decoding selected frames of a source."""
 
-import os
 from collections.abc import Generator, Sequence
 from typing import cast
 
@@ -11,7 +10,7 @@ from whozit.engine.video.container import DECODER_OPTIONS, create_format_error, 
 from whozit.engine.video.frame_index import FrameIndex
 
 # Each thread holds frames of its own, so memory use grows with the count.
-MAX_DECODER_THREADS = 6
+THREAD_COUNT = 4
 # A packet can yield no frame, for example before the first keyframe.
 MAX_SUBSTITUTION_SECONDS = 0.5
 
@@ -29,7 +28,7 @@ def decode_frames(
         video = cast(VideoStream, container.streams[source.video_stream_index])
         video.codec_context.options = dict(DECODER_OPTIONS)
         video.codec_context.thread_type = "AUTO"
-        video.codec_context.thread_count = min(os.cpu_count() or 1, MAX_DECODER_THREADS)
+        video.codec_context.thread_count = THREAD_COUNT
         if index.seek_pts is not None:
             container.seek(index.seek_pts, stream=video)
         frames = ((frame.pts, frame) for frame in container.decode(video) if frame.pts is not None)

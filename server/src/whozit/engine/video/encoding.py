@@ -23,6 +23,8 @@ X264_OPTIONS = {
 # With one consecutive B-frame, a frame is decoded at most this many frames before it is presented.
 REORDER_DEPTH = 1
 KEYFRAME_INTERVAL_SECONDS = 4
+# Each thread holds frames of its own, and a game runs two encoders at once.
+THREAD_COUNT = 4
 AUDIO_BIT_RATE_PER_CHANNEL = 96_000
 
 PictureWriter = Callable[[Picture], None]
@@ -38,6 +40,7 @@ def open_video_encoder(path: Path, size: Size, frame_rate: Fraction) -> Iterator
         codec.pix_fmt = "yuv420p"
         codec.gop_size = round(KEYFRAME_INTERVAL_SECONDS * frame_rate)
         codec.thread_type = "FRAME"
+        codec.thread_count = THREAD_COUNT
         codec.color_range = ColorRange.MPEG
         codec.colorspace = Colorspace.ITU709
         codec.color_primaries = ColorPrimaries.BT709

@@ -8,7 +8,6 @@ from typing import TypeVar
 Result = TypeVar("Result")
 
 THREAD_COUNT = 3
-PREFETCH_COUNT = 4
 
 
 def prefetch_results(tasks: Iterable[Callable[[], Result]]) -> Generator[Result, None, None]:
@@ -20,7 +19,7 @@ def prefetch_results(tasks: Iterable[Callable[[], Result]]) -> Generator[Result,
     with ThreadPoolExecutor(THREAD_COUNT, "prefetch") as executor:
         for task in tasks:
             pending.append(executor.submit(task))
-            if len(pending) > PREFETCH_COUNT:
+            if len(pending) > THREAD_COUNT:
                 yield pending.popleft().result()
         while pending:
             yield pending.popleft().result()
