@@ -1,7 +1,7 @@
 import type { VideoPicker } from '@/services/media/media-services';
 
+import { showChoiceDialog } from '../choice-dialog/show-choice-dialog';
 import { withVideoElement } from './browser-frame-extractor';
-import { showChoiceDialog } from './choice-dialog';
 
 /** `npm run dev` copies the sample into dev/public. */
 const SAMPLE_VIDEO_URL = '/sample-video.mp4';
@@ -23,7 +23,6 @@ async function chooseVideo(): Promise<Blob | null> {
       label: 'Use the sample video',
       detail: 'Big Buck Bunny, © Blender Foundation, CC BY 3.0',
     },
-    { value: 'cancel', label: 'Cancel' },
   ]);
   if (choice === 'file') return chooseFile();
   return choice === 'sample' ? (await fetch(SAMPLE_VIDEO_URL)).blob() : null;

@@ -1,10 +1,10 @@
 import { playHaptic } from '@/services/media/device/haptics';
 import type { MediaServices } from '@/services/media/media-services';
 
+import { showChoiceDialog } from '../choice-dialog/show-choice-dialog';
 import { browserFileStore } from './browser-file-store';
 import { browserFrameExtractor } from './browser-frame-extractor';
 import { browserVideoPicker } from './browser-video-picker';
-import { showChoiceDialog } from './choice-dialog';
 
 function downloadVideo(uri: string): void {
   Object.assign(document.createElement('a'), { href: uri, download: 'Whozit.mp4' }).click();

@@ -19,21 +19,25 @@ interface UploadOptions {
 
 /**
  * Sends what the server lacks of a source, one chunk in memory at a time. After a failure it asks
- * for the confirmed offset again. Rejects when the retries pass without a confirmed chunk.
+ * for the confirmed offset again. Rejects when the retries pass without progress.
  */
 export async function uploadSource(options: UploadOptions): Promise<void> {
   const { api, projectId, reader, signal, onProgress } = options;
   let failureCount = 0;
+  let confirmedBytes = 0;
 
   async function sendRemainingChunks(): Promise<void> {
     let project = await api.getProject(projectId);
     while (!signal.aborted) {
       onProgress(project);
       if (!isAwaitingUpload(project.status)) return;
-      const start = project.confirmedBytes;
-      const bytes = await reader.read(start, Math.min(start + CHUNK_BYTES, reader.size));
-      project = await api.uploadChunk(projectId, bytes, start, reader.size, signal);
-      failureCount = 0;
+      if (project.confirmedBytes > confirmedBytes) failureCount = 0;
+      confirmedBytes = project.confirmedBytes;
+      const bytes = await reader.read(
+        confirmedBytes,
+        Math.min(confirmedBytes + CHUNK_BYTES, reader.size),
+      );
+      project = await api.uploadChunk(projectId, bytes, confirmedBytes, reader.size, signal);
     }
   }
 

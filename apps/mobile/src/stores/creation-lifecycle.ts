@@ -47,7 +47,9 @@ function startFootageCleanup(files: FileStore, stores: Stores): (() => void)[] {
       if (currentId === runningId) return;
       runningId = currentId;
 
-      const retainedIds = new Set([runningId, submission.getState().pendingProjectId]);
+      const { pendingProjectId } = submission.getState();
+      const isPendingListed = state.projects.some(({ id }) => id === pendingProjectId);
+      const retainedIds = new Set([runningId, isPendingListed ? null : pendingProjectId]);
       pruneDirectory(files, getUploadsDirectory(userId), retainedIds).catch(console.warn);
       const { projectId, discardDraft } = draft.getState();
       const isReady = state.projects.some(

@@ -10,6 +10,10 @@ export default function SignedInLayout() {
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+      {/* The swipe back on iOS would compete with handles and scrubbers. */}
+      <Stack.Screen name="create/trim" options={{ gestureEnabled: false }} />
+      <Stack.Screen name="create/target" options={{ gestureEnabled: false }} />
+      <Stack.Screen name="projects/[id]" options={{ fullScreenGestureEnabled: false }} />
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ import { useEvent, useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { seekPlayer, setPlayerMuted, setPlayerScrubbing } from './player-control';
@@ -21,6 +22,7 @@ export function usePlayback(uri: string) {
   const [isPaused, setIsPaused] = useState(false);
   const [isMuted, setIsMuted] = useState(false);
   const [isScrubbing, setIsScrubbing] = useState(false);
+  const [positionSeconds, setPositionSeconds] = useState(0);
   const position = useSharedValue(0);
 
   const isRunning = isFocused && !isPaused && !isScrubbing;
@@ -29,8 +31,17 @@ export function usePlayback(uri: string) {
     else if (status === 'readyToPlay') player.play();
   }, [player, isRunning, status]);
 
+  // expo-video pauses in the background and does not resume, so the controls must show that.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') setIsPaused(true);
+    });
+    return () => subscription.remove();
+  }, []);
+
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (!isRunning) return;
+    setPositionSeconds(Math.ceil(currentTime * 2) / 2);
     const advance = currentTime - position.get();
     const isContinuous = advance >= 0 && advance < 1;
     const timing = { duration: TIME_UPDATE_SECONDS * 1000, easing: Easing.linear };
@@ -39,6 +50,7 @@ export function usePlayback(uri: string) {
 
   function seek(timeSeconds: number) {
     position.set(timeSeconds);
+    setPositionSeconds(timeSeconds);
     seekPlayer(player, timeSeconds);
   }
 
@@ -46,6 +58,8 @@ export function usePlayback(uri: string) {
     player,
     /** Seconds, interpolated on the UI thread between the player's updates. */
     position,
+    /** The position for labels, in steps that keep renders rare. */
+    positionSeconds,
     isRunning,
     isPaused,
     isMuted,

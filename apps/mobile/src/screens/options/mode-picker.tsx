@@ -10,7 +10,7 @@ import { colors } from '@/theme/tokens';
 import type { OptionProps } from './option-props';
 
 const MODES = [
-  { mode: 'masked', icon: EyeOff, description: 'Hidden from start to end' },
+  { mode: 'masked', icon: EyeOff, description: 'Hidden in every frame' },
   { mode: 'game', icon: MessageCircleQuestionMark, description: 'Ask, count down, reveal' },
 ] as const;
 

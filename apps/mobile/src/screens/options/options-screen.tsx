@@ -61,6 +61,7 @@ function OptionsForm({
     >
       <ScrollView
         ref={scrollRef}
+        className="border-b border-outline/60"
         contentContainerClassName="gap-4 px-screen pb-4 pt-1"
         keyboardShouldPersistTaps="handled"
         onLayout={revealFocusedQuestion}

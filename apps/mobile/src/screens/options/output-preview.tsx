@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
 import { FrameImage } from '@/components/video/frame-image';
 import { TargetOverlay } from '@/components/video/target-overlay';
 import { useLayoutSize } from '@/components/video/use-layout-size';
@@ -11,6 +10,8 @@ import { normalizeQuestion } from '@/lib/question';
 import { getChosenOutline, type CompleteDraft } from '@/stores/draft-store';
 import { maskColors } from '@/theme/tokens';
 
+import { QuestionCard } from './question-card';
+
 /** The tapped frame in the chosen shape, with its mask and, in a game, the question card. */
 export function OutputPreview({ draft }: { draft: CompleteDraft }) {
   const { source, frame, tap, options } = draft;
@@ -20,14 +21,13 @@ export function OutputPreview({ draft }: { draft: CompleteDraft }) {
   const polygons = getChosenOutline(draft);
   const subjectPoints = polygons ? getVertices(polygons) : [tap];
   const frameRectangle = coverRectangle(size, source.aspectRatio, subjectPoints);
-  const question = normalizeQuestion(options.question);
 
   return (
     <View
       accessible
       role="img"
       aria-label={`Preview of the ${options.shape} video`}
-      className="aspect-video items-center justify-center"
+      className="aspect-[8/5] items-center justify-center"
       onLayout={handleLayout}
     >
       {width > 0 && (
@@ -41,16 +41,7 @@ export function OutputPreview({ draft }: { draft: CompleteDraft }) {
             maskColor={maskColors[options.maskColor]}
           />
           {options.mode === 'game' && (
-            <View className="absolute inset-0 justify-center bg-black/50 p-2.5">
-              <Text
-                variant={options.shape === 'tall' || question.length > 40 ? 'micro' : 'title'}
-                tone={question ? 'primary' : 'secondary'}
-                allowFontScaling={false}
-                className="text-center"
-              >
-                {question || 'Your question'}
-              </Text>
-            </View>
+            <QuestionCard question={normalizeQuestion(options.question)} size={size} />
           )}
         </View>
       )}

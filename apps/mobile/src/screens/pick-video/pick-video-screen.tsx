@@ -23,9 +23,9 @@ import { ClipIllustration } from './clip-illustration';
 type PickError = Exclude<PickOutcome, 'picked' | 'cancelled'>;
 
 const TIPS: InfoRowProps[] = [
-  { icon: Timer, title: '5 seconds or longer', description: 'You’ll keep up to 25 seconds of it.' },
-  { icon: ScanLine, title: 'One clear subject', description: 'In view, and apart from the crowd.' },
-  { icon: Sun, title: 'One steady shot', description: 'Good light and no cuts work best.' },
+  { icon: Timer, title: '5 seconds or longer', description: 'You’ll keep up to 25 seconds.' },
+  { icon: ScanLine, title: 'One clear subject', description: 'In view and easy to spot.' },
+  { icon: Sun, title: 'One steady shot', description: 'Good light and no cuts.' },
 ];
 
 const ERROR_TEXTS: Record<PickError, { title: string; message: string }> = {

@@ -62,8 +62,8 @@ export const FAILURE_DESCRIPTIONS: Record<FailureCode, FailureDescription> = {
   },
   internal: {
     icon: TriangleAlert,
-    title: 'Something went wrong on our side',
-    reason: 'Your video couldn’t be finished. There’s nothing wrong with your clip.',
+    title: 'That one’s on us',
+    reason: 'Something went wrong on our side, and your video couldn’t be finished.',
     advice: 'Give it another go in a moment.',
     retryRoute: '/create/options',
   },

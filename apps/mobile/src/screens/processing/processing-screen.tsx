@@ -76,7 +76,7 @@ export function ProcessingScreen({ project }: { project: Project }) {
       <Text variant="caption" tone="secondary" className="text-center">
         {isUploading
           ? 'You can leave this screen. Keep Whozit open until the upload is done.'
-          : 'You can leave. Your video will be waiting in your list.'}
+          : 'You can leave. We’ll keep working on it.'}
       </Text>
       <DeleteProjectDialog
         projectId={project.id}

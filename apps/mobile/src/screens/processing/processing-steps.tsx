@@ -13,7 +13,7 @@ import { colors } from '@/theme/tokens';
 const STEPS: { status: ProjectStatus; label: string; description: string }[] = [
   { status: 'uploading', label: 'Upload', description: 'Sending your clip privately' },
   { status: 'queued', label: 'Queued', description: 'Waiting for its turn' },
-  { status: 'tracking', label: 'Tracking', description: 'Following your subject in every frame' },
+  { status: 'tracking', label: 'Tracking', description: 'Following your subject' },
   { status: 'rendering', label: 'Rendering', description: 'Painting the mask' },
 ];
 

@@ -1,5 +1,4 @@
 import type { Project } from '@whozit/api-client';
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -14,9 +13,11 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { Silhouette } from '@/components/ui/silhouette';
+import { FrameImage } from '@/components/video/frame-image';
 import { TargetOverlay } from '@/components/video/target-overlay';
 import { useLayoutSize } from '@/components/video/use-layout-size';
-import { fitRectangle, type Size } from '@/lib/frame-geometry';
+import { coverRectangle, type Size } from '@/lib/frame-geometry';
+import { getVertices } from '@/lib/outline';
 import { getUploadPaths } from '@/services/media/private-files';
 import { useServices, useStores } from '@/stores/context';
 import { getChosenOutline } from '@/stores/draft-store';
@@ -61,9 +62,9 @@ export function ScanningFrame({ project, isPaused }: { project: Project; isPause
   const isMotionReduced = useReducedMotion();
   const [frameUri, setFrameUri] = useState<string | null>(null);
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const [containerSize, handleLayout] = useLayoutSize();
-  const { width, height } = fitRectangle(containerSize, aspectRatio ?? 16 / 9);
-  const size = { width, height };
+  const [size, handleLayout] = useLayoutSize();
+  const tap = { x: project.targetX, y: project.targetY };
+  const frame = coverRectangle(size, aspectRatio ?? 1, polygons ? getVertices(polygons) : [tap]);
 
   useEffect(() => {
     if (userId) void files.getUri(getUploadPaths(userId, project.id).frame).then(setFrameUri);
@@ -72,34 +73,30 @@ export function ScanningFrame({ project, isPaused }: { project: Project; isPause
   return (
     <View
       aria-hidden
-      className="min-h-28 flex-1 items-center justify-center"
+      className="min-h-28 flex-1 overflow-hidden rounded-lg bg-card"
       onLayout={handleLayout}
     >
-      <View
-        className="absolute items-center justify-center overflow-hidden rounded-lg bg-card"
-        style={size}
-      >
-        {!aspectRatio && <Silhouette size={height / 2} />}
-        {frameUri && (
-          <Image
-            source={{ uri: frameUri }}
-            cachePolicy="none"
-            allowDownscaling={false}
-            style={StyleSheet.absoluteFill}
-            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          />
-        )}
-        {aspectRatio !== null && (
-          <TargetOverlay
-            size={size}
-            frame={{ x: 0, y: 0, ...size }}
-            tap={polygons ? null : { x: project.targetX, y: project.targetY }}
-            polygons={polygons}
-            maskColor={maskColors[project.maskColor]}
-          />
-        )}
-        {!isPaused && !isMotionReduced && <ScanBand {...size} />}
-      </View>
+      {frameUri && (
+        <FrameImage
+          uri={frameUri}
+          rectangle={frame}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        />
+      )}
+      {aspectRatio === null ? (
+        <View className="absolute inset-0 items-center justify-center bg-card">
+          <Silhouette size={size.height / 2} />
+        </View>
+      ) : (
+        <TargetOverlay
+          size={size}
+          frame={frame}
+          tap={polygons ? null : tap}
+          polygons={polygons}
+          maskColor={maskColors[project.maskColor]}
+        />
+      )}
+      {!isPaused && !isMotionReduced && <ScanBand {...size} />}
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -58,7 +57,7 @@ export function ExportActions({ uri }: { uri: string | null }) {
         />
         <Button
           label={isSaved ? 'Saved' : 'Save to Photos'}
-          icon={isSaved ? Check : Download}
+          icon={isSaved ? Check : undefined}
           busy={saveStatus === 'saving'}
           disabled={!uri}
           className="flex-1"

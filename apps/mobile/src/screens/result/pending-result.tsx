@@ -43,8 +43,8 @@ export function PendingResult({ file, onRetry }: PendingResultProps) {
         <ScreenMessage
           icon={CloudOff}
           tone="danger"
-          title="The download didn’t finish"
-          message="Check your connection and your phone’s free space."
+          title="Download failed"
+          message="Check your connection and free space."
         >
           <Button label="Retry" variant="secondary" onPress={onRetry} />
         </ScreenMessage>

@@ -1,6 +1,4 @@
 import { cx } from 'class-variance-authority';
-import { useEventListener } from 'expo';
-import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -10,7 +8,6 @@ import { seekPlayer } from '@/components/video/player-control';
 import { Scrubber } from '@/components/video/scrubber';
 import type { Playback } from '@/components/video/use-playback';
 import type { GamePart } from '@/lib/game-timeline';
-import { formatTimecode } from '@/lib/time-format';
 import { colors } from '@/theme/tokens';
 
 const THUMB_STYLE = { width: 14, height: 14, borderRadius: 7, backgroundColor: colors.white };
@@ -46,16 +43,9 @@ interface PlayerControlsProps {
 
 /** Play, seek and mute. In a game, the seek bar is split into its parts, each with a shortcut. */
 export function PlayerControls({ playback, durationSeconds, parts }: PlayerControlsProps) {
-  const [positionSeconds, setPositionSeconds] = useState(0);
-  useEventListener(playback.player, 'timeUpdate', (event) => setPositionSeconds(event.currentTime));
+  const { positionSeconds } = playback;
   const segments = parts.length > 0 ? parts : [{ startSeconds: 0, durationSeconds }];
   const currentPart = parts.findLast(({ startSeconds }) => startSeconds <= positionSeconds);
-
-  // A paused player sends no time updates on iOS.
-  function finishSeek(timeSeconds: number) {
-    playback.endScrub(timeSeconds);
-    setPositionSeconds(timeSeconds);
-  }
 
   return (
     <View className="px-screen">
@@ -71,7 +61,7 @@ export function PlayerControls({ playback, durationSeconds, parts }: PlayerContr
             thumbStyle={THUMB_STYLE}
             onBegin={playback.beginScrub}
             onScrub={(timeSeconds) => seekPlayer(playback.player, timeSeconds)}
-            onEnd={finishSeek}
+            onEnd={playback.endScrub}
           >
             <View className="mx-1 flex-row gap-[3px]">
               {segments.map((segment) => (
@@ -84,9 +74,6 @@ export function PlayerControls({ playback, durationSeconds, parts }: PlayerContr
             </View>
           </Scrubber>
         </View>
-        <Text variant="caption" tone="secondary" style={{ fontVariant: ['tabular-nums'] }}>
-          {formatTimecode(Math.floor(positionSeconds))} / {formatTimecode(durationSeconds)}
-        </Text>
         <MuteButton playback={playback} />
       </View>
       <View className="flex-row flex-wrap gap-x-1.5">
@@ -97,7 +84,7 @@ export function PlayerControls({ playback, durationSeconds, parts }: PlayerContr
             aria-label={`Go to ${part.label}`}
             aria-selected={part === currentPart}
             className="min-h-11 grow justify-center active:opacity-70"
-            onPress={() => finishSeek(part.startSeconds + PART_START_MARGIN_SECONDS)}
+            onPress={() => playback.endScrub(part.startSeconds + PART_START_MARGIN_SECONDS)}
           >
             <View
               className={cx(

@@ -1,8 +1,12 @@
-import { Pressable } from 'react-native';
+import Lock from 'lucide-react-native/icons/lock';
+import { Pressable, View } from 'react-native';
 
+import { Chip } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
 import { usePlayback } from '@/components/video/use-playback';
 import { VideoSurface } from '@/components/video/video-surface';
 import type { GamePart } from '@/lib/game-timeline';
+import { formatTimecode } from '@/lib/time-format';
 
 import { PendingResult } from './pending-result';
 import { PlayerControls } from './player-controls';
@@ -21,10 +25,20 @@ export function ResultPlayer({ uri, durationSeconds, parts, onDownloadAgain }: R
     return <PendingResult file={{ status: 'failed' }} onRetry={onDownloadAgain} />;
   return (
     <>
-      {/* Screen readers use the Play button instead. */}
-      <Pressable aria-hidden className="min-h-44 flex-1 bg-black" onPress={playback.togglePaused}>
-        <VideoSurface player={playback.player} />
-      </Pressable>
+      <View className="min-h-44 flex-1 bg-black">
+        {/* Screen readers use the Play button instead. */}
+        <Pressable aria-hidden className="flex-1" onPress={playback.togglePaused}>
+          <VideoSurface player={playback.player} />
+        </Pressable>
+        <View className="absolute left-screen top-2.5 rounded-full bg-page">
+          <Chip label="Only you can see this" tone="success" icon={Lock} />
+        </View>
+        <View className="absolute bottom-2.5 right-screen rounded-xs bg-black/70 px-2 py-1">
+          <Text variant="micro" style={{ fontVariant: ['tabular-nums'] }}>
+            {formatTimecode(playback.positionSeconds)} / {formatTimecode(durationSeconds)}
+          </Text>
+        </View>
+      </View>
       <PlayerControls playback={playback} durationSeconds={durationSeconds} parts={parts} />
     </>
   );

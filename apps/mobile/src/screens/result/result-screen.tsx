@@ -2,13 +2,11 @@ import type { Project, ProjectResult } from '@whozit/api-client';
 import { format } from 'date-fns/format';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
 import { ProjectHeader } from '@/components/project/project-header';
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -28,7 +26,7 @@ function DateFact({ icon: Icon, label, date }: { icon: LucideIcon; label: string
         <Text variant="caption" tone="secondary">
           {label}
         </Text>
-        <Text variant="label">{format(date, 'MMM d, yyyy')}</Text>
+        <Text variant="label">{format(date, 'MMM d')}</Text>
       </View>
     </View>
   );
@@ -46,7 +44,6 @@ export function ResultScreen({ project, result }: { project: Project; result: Pr
       footer={<ExportActions uri={uri} />}
       contentClassName="gap-2.5 pb-1"
     >
-      <Chip label="Only you can see this" tone="success" icon={Lock} className="self-center" />
       {uri && <OfflineBanner message="Playing the copy on this phone." className="mx-screen" />}
       {file.status === 'ready' ? (
         <ResultPlayer
@@ -61,7 +58,7 @@ export function ResultScreen({ project, result }: { project: Project; result: Pr
       <Card className="mx-screen flex-row">
         <DateFact icon={CalendarClock} label="Expires" date={result.expiresAt} />
         <View className="w-px bg-outline" />
-        <DateFact icon={ShieldCheck} label="Consent given" date={project.consentAt} />
+        <DateFact icon={ShieldCheck} label="Consented" date={project.consentAt} />
       </Card>
     </Screen>
   );

@@ -16,21 +16,54 @@ import { useMaskPreview, type MaskPreviewStatus } from './use-mask-preview';
 
 interface Hint {
   text: string;
+  detail?: string;
   /** A hint without an icon shows a spinner. */
   icon?: LucideIcon;
   tone?: ColorName;
 }
 
 const HINTS: Record<MaskPreviewStatus | 'frame_failed', Hint> = {
-  no_tap: { icon: Pointer, text: 'Tap the person or thing to hide' },
-  no_consent: { icon: CircleCheck, text: 'Tap again to change, or confirm below' },
-  no_allowance: { icon: CircleCheck, text: 'Marked. You’re all set' },
-  offline: { icon: WifiOff, tone: 'warning', text: 'Marked. No preview while you’re offline' },
+  no_tap: {
+    icon: Pointer,
+    text: 'Tap the person or thing to hide',
+    detail: 'Slide for another frame. Pinch to zoom.',
+  },
+  no_consent: {
+    icon: CircleCheck,
+    text: 'Now tick the box below',
+    detail: 'Not quite right? Tap again.',
+  },
+  no_allowance: {
+    icon: CircleCheck,
+    text: 'Your subject is marked',
+    detail: 'The mask follows it in every frame.',
+  },
+  offline: {
+    icon: WifiOff,
+    tone: 'warning',
+    text: 'Your subject is marked',
+    detail: 'No mask preview while you’re offline.',
+  },
   loading: { text: 'Finding the outline…' },
   ready: { icon: CircleCheck, tone: 'success', text: 'This is what gets hidden' },
-  empty: { icon: CircleAlert, tone: 'warning', text: 'Nothing found there. Try another spot' },
-  failed: { icon: CircleAlert, tone: 'warning', text: 'No preview right now. You can still go on' },
-  frame_failed: { icon: CircleAlert, tone: 'danger', text: 'That frame won’t load. Try another' },
+  empty: {
+    icon: CircleAlert,
+    tone: 'warning',
+    text: 'Nothing found there',
+    detail: 'Tap the middle of your subject.',
+  },
+  failed: {
+    icon: CircleAlert,
+    tone: 'warning',
+    text: 'No mask preview right now',
+    detail: 'You can still continue.',
+  },
+  frame_failed: {
+    icon: CircleAlert,
+    tone: 'danger',
+    text: 'That frame won’t load',
+    detail: 'Slide to another one.',
+  },
 };
 
 const CANDIDATE_LABELS = ['Whole subject', 'Just this part'];
@@ -39,7 +72,12 @@ const CANDIDATE_LABELS = ['Whole subject', 'Just this part'];
 export function TargetStatus({ hasFrameFailed }: { hasFrameFailed: boolean }) {
   const { candidates, candidateIndex, selectCandidate } = useStore(useStores().draft);
   const status = useMaskPreview();
-  const { text, icon: Icon, tone = 'accent' } = HINTS[hasFrameFailed ? 'frame_failed' : status];
+  const {
+    text,
+    detail,
+    icon: Icon,
+    tone = 'accent',
+  } = HINTS[hasFrameFailed ? 'frame_failed' : status];
   useAnnouncement(text);
 
   if (status === 'ready' && candidates && candidates.length > 1) {
@@ -61,11 +99,22 @@ export function TargetStatus({ hasFrameFailed }: { hasFrameFailed: boolean }) {
     );
   }
   return (
-    <View className="min-h-11 flex-row items-center justify-center gap-2">
-      {Icon ? <Icon size={18} color={colors[tone]} /> : <ActivityIndicator color={colors[tone]} />}
-      <Text variant="label" className="shrink">
-        {text}
-      </Text>
+    <View className="min-h-11 items-center justify-center">
+      <View className="flex-row items-center gap-2">
+        {Icon ? (
+          <Icon size={18} color={colors[tone]} />
+        ) : (
+          <ActivityIndicator color={colors[tone]} />
+        )}
+        <Text variant="label" className="shrink">
+          {text}
+        </Text>
+      </View>
+      {detail && (
+        <Text variant="caption" tone="secondary" className="text-center">
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

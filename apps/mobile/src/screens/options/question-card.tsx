@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import type { Size } from '@/lib/frame-geometry';
+
+const CARD_TILT = [{ rotate: '-2deg' }];
+
+/** A miniature of the game's question card, over a dimmed frame of `size`. */
+export function QuestionCard({ question, size }: { question: string; size: Size }) {
+  const shortSide = Math.min(size.width, size.height);
+  const fontSize = shortSide * (question.length > 30 ? 0.065 : 0.09);
+  const badgeSize = shortSide * 0.14;
+  return (
+    <View className="absolute inset-0 items-center justify-center bg-black/35">
+      <View className="max-w-[84%] items-center" style={{ transform: CARD_TILT }}>
+        <View
+          className="z-10 items-center justify-center rounded-full border-2 border-primary bg-accent"
+          style={{ width: badgeSize, height: badgeSize, marginBottom: -badgeSize / 2 }}
+        >
+          <CardText text="?" fontSize={badgeSize * 0.6} />
+        </View>
+        <View
+          className="max-w-full rounded-sm bg-primary"
+          style={{ padding: badgeSize * 0.4, paddingTop: badgeSize * 0.6 }}
+        >
+          <CardText text={question || 'Your question'} fontSize={fontSize} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function CardText({ text, fontSize }: { text: string; fontSize: number }) {
+  return (
+    <Text
+      variant="title"
+      tone="on-accent"
+      allowFontScaling={false}
+      numberOfLines={8}
+      className="text-center"
+      style={{ fontSize, lineHeight: fontSize * 1.24 }}
+    >
+      {text}
+    </Text>
+  );
+}
