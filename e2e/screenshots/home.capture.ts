@@ -5,8 +5,6 @@ import { clickButton } from '../support/actions';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { stallRequests, stubResponse } from '../support/route-stubs';
-import { silhouette } from '@/theme/silhouette';
-import { maskColors } from '@/theme/tokens';
 
 const GAME = { mode: 'game', countdownSec: 5, shape: 'tall' } as const;
 
@@ -14,7 +12,7 @@ const PROJECTS = [
   buildProject({
     ...GAME,
     question: 'Who’s behind the grill?',
-    status: 'uploading',
+    status: 'tracking',
     progress: 0.62,
   }),
   buildProject({
@@ -35,27 +33,28 @@ const PROJECTS = [
   createdAt: new Date(Date.now() - index * 1000).toISOString(),
 }));
 
-/** Serves a drawn landscape with a mask as each project's thumbnail. */
+/** Serves the Welcome illustration, in another hue for each project, as the thumbnails. */
 async function stubThumbnails(page: Page): Promise<void> {
-  for (const { id, maskColor } of PROJECTS) {
-    const body = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
-      <rect width="100" height="100" fill="#4b2f6e"/><circle cx="76" cy="48" r="15" fill="#f79a6b"/>
-      <path d="M0 66Q28 44 56 62T100 58V100H0Z" fill="#2a1c45"/>
-      <path d="${silhouette.figurePath}" transform="translate(4 28) scale(.78)" fill="${maskColors[maskColor]}"/>
-    </svg>`;
-    const drawingPage = await page.context().newPage();
-    await drawingPage.setContent(body);
-    const image = await drawingPage.locator('svg').screenshot({ type: 'jpeg', scale: 'css' });
-    await drawingPage.close();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/welcome');
+  const illustration = page.getByRole('img', { name: /A dancer/ });
+  const { x, y, width, height } = await illustration.boundingBox();
+  const side = width * 0.9;
+  const clip = { x: x + (width - side) / 2, y: y + height - side, width: side, height: side };
+  for (const [index, { id }] of PROJECTS.entries()) {
+    const body = await page.screenshot({
+      type: 'jpeg',
+      clip,
+      style: `#root { filter: hue-rotate(${(index - 1) * 130}deg) }`,
+    });
     await page.route(`${API_URL}/projects/${id}/thumbnail`, (route) =>
-      route.fulfill({ body: image, contentType: 'image/jpeg' }),
+      route.fulfill({ body, contentType: 'image/jpeg' }),
     );
   }
 }
 
-test.beforeEach(({ user }) => user.signIn());
-
-test('Home without rows', async ({ page, capture }) => {
+test('Home without rows', async ({ page, user, capture }) => {
+  await user.signIn();
   await stallRequests(page, '/{account,projects}');
   await page.goto('/');
   await page.getByLabel('Loading your videos').waitFor();
@@ -74,9 +73,11 @@ test('Home without rows', async ({ page, capture }) => {
 });
 
 test('Home with rows', async ({ page, user, capture }) => {
+  await stubThumbnails(page);
+  await user.signIn();
   await user.subscribe();
   await stubResponse(page, '/projects', { projects: PROJECTS });
-  await stubThumbnails(page);
+  await stubResponse(page, `/projects/${PROJECTS[0].id}`, PROJECTS[0]);
   await page.goto('/');
   await page.getByText('Your videos').waitFor();
   await capture('home');
@@ -84,7 +85,8 @@ test('Home with rows', async ({ page, user, capture }) => {
   await capture('home-offline');
 });
 
-test('The error boundary', async ({ page, capture }) => {
+test('The error boundary', async ({ page, user, capture }) => {
+  await user.signIn();
   await stubResponse(page, '/projects', { projects: [{ ...buildProject(), shape: 'unknown' }] });
   await page.goto('/');
   await page.getByText('Something went wrong').waitFor();

@@ -9,10 +9,13 @@ const config = JSON.parse(
   }),
 );
 
-test('iOS asks for photos only', () => {
-  const usageKeys = Object.keys(config.ios.infoPlist).filter((key) =>
-    key.endsWith('UsageDescription'),
-  );
+test('an iOS release asks for photos only', () => {
+  // Expo adds its launcher's local-network text, and a build phase that strips it from releases.
+  const usageKeys = Object.entries(config.ios.infoPlist)
+    .filter(
+      ([key, text]) => key.endsWith('UsageDescription') && !text.includes('Expo Dev Launcher'),
+    )
+    .map(([key]) => key);
   expect(usageKeys.sort()).toEqual([
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',

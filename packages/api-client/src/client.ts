@@ -45,7 +45,7 @@ export function createApiClient(options: TransportOptions) {
     setSessionToken: transport.setSessionToken,
     subscribe: transport.subscribe,
 
-    getHealth: () => sendRequest<Health>({ url: '/health', timeout: HEALTH_TIMEOUT_MS }),
+    getHealth: () => sendRequest<Health>({ url: '/health', timeout: HEALTH_TIMEOUT_MS }, null),
 
     requestCode: (email: string) => post<CodeDelivery>('/auth/code', { email }),
     verifyCode: (body: CodeSignInRequest) => post<SignInResponse>('/auth/verify', body),

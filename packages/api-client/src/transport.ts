@@ -27,15 +27,23 @@ export function createTransport({ baseUrl, adapter }: TransportOptions) {
     listeners.forEach((listener) => listener(event));
   }
 
-  function getAuthorizationHeaders(): Record<string, string> {
-    return sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
+  function getAuthorizationHeaders(token = sessionToken): Record<string, string> {
+    return token ? { Authorization: `Bearer ${token}` } : {};
   }
 
-  /** Rejects with `ApiError`. A request that outlives its session counts as cancelled. */
-  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-    const requestToken = sessionToken;
+  /**
+   * Rejects with `ApiError`. A request that outlives its session counts as cancelled, unless
+   * `requestToken` is null, which makes it anonymous.
+   */
+  async function sendRequest<Body>(
+    config: AxiosRequestConfig,
+    requestToken = sessionToken,
+  ): Promise<Body> {
     const outcome = await http
-      .request<Body>({ ...config, headers: { ...config.headers, ...getAuthorizationHeaders() } })
+      .request<Body>({
+        ...config,
+        headers: { ...config.headers, ...getAuthorizationHeaders(requestToken) },
+      })
       .catch(convertAxiosError);
     if (requestToken && requestToken !== sessionToken) throw new ApiError('cancelled');
 

@@ -1,4 +1,3 @@
-import { isApiError } from '@whozit/api-client';
 import { createStore } from 'zustand';
 
 import type { Services } from '@/services/services';
@@ -6,7 +5,7 @@ import type { Services } from '@/services/services';
 const PROBE_INTERVAL_MS = 3000;
 
 interface ConnectivityState {
-  /** True while the phone has a connection and the server answers. */
+  /** False from a lost connection or a failed health check until the server answers again. */
   isOnline: boolean;
   /** Starts monitoring. Returns the function that stops it. */
   startMonitoring: () => () => void;
@@ -17,40 +16,42 @@ export function createConnectivityStore({ api, network }: Pick<Services, 'api' |
     isOnline: true,
 
     startMonitoring() {
-      let isConnected = true;
       let isProbing = false;
       let isStopped = false;
-      let retryTimer: ReturnType<typeof setTimeout> | undefined;
+      let probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+      // The system's report can be stale or ignore a local network, so probing continues.
+      function markOffline(): void {
+        set({ isOnline: false });
+        clearTimeout(probeTimer);
+        probeTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+      }
 
       // One failed request may only be slow, so the health check decides.
       async function probeServer(): Promise<void> {
-        if (isProbing || !isConnected) return;
-        clearTimeout(retryTimer);
+        if (isProbing) return;
         isProbing = true;
         try {
           await api.getHealth();
-        } catch (error) {
-          if (isStopped) return;
-          if (!isApiError(error, 'cancelled')) set({ isOnline: false });
-          retryTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+        } catch {
+          if (!isStopped) markOffline();
         } finally {
           isProbing = false;
         }
       }
 
       const unsubscribeFromApi = api.subscribe((event) => {
-        if (event === 'success') set({ isOnline: isConnected });
+        if (event === 'success') set({ isOnline: true });
         if (event === 'no_response') void probeServer();
       });
-      const unsubscribeFromNetwork = network.subscribe((isNowConnected) => {
-        isConnected = isNowConnected;
+      const unsubscribeFromNetwork = network.subscribe((isConnected) => {
         if (isConnected) void probeServer();
-        else set({ isOnline: false });
+        else markOffline();
       });
 
       return () => {
         isStopped = true;
-        clearTimeout(retryTimer);
+        clearTimeout(probeTimer);
         unsubscribeFromApi();
         unsubscribeFromNetwork();
       };

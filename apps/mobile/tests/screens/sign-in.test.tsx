@@ -144,6 +144,14 @@ describe('offline', () => {
     }
   });
 
+  test('a server on the local network is found although the system reports no connection', async () => {
+    const app = await openSignIn();
+    await setAirplaneMode(app, true);
+    app.server.isReachable = true;
+    await advanceTime(3000);
+    expect(screen.getByRole('button', { name: 'Email me a code' })).toBeEnabled();
+  });
+
   test('an unreachable server shows the banner until it answers again', async () => {
     const app = await openSignIn();
     app.server.isReachable = false;

@@ -30,14 +30,16 @@ export function ProfileSummary() {
 
   const { email, authProviders } = account.user;
   return (
-    <View accessible className="flex-row items-center gap-3">
+    <View accessible className="flex-row items-center gap-3 pb-1">
       <View className="size-14 items-center justify-end overflow-hidden rounded-full bg-raised">
         <View className="-mb-1">
           <Silhouette size={50} />
         </View>
       </View>
       <View className="flex-1">
-        <Text variant="headline">{email ?? 'Email not shared'}</Text>
+        <Text variant="headline" numberOfLines={1} ellipsizeMode="middle">
+          {email ?? 'Email not shared'}
+        </Text>
         <Text variant="caption" tone="secondary">
           Signs in with {authProviders.map((provider) => PROVIDER_LABELS[provider]).join(' or ')}
         </Text>

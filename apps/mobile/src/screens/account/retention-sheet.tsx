@@ -11,7 +11,7 @@ export function RetentionSheet(props: { visible: boolean; onClose: () => void })
     <Sheet title="How videos are kept" {...props}>
       <InfoRow
         icon={Timer}
-        title="Uploads go first"
+        title="Uploads aren’t kept"
         description="Your original is deleted as soon as we’re done with it, and we aim never to keep it past 24 hours."
       />
       <InfoRow

@@ -8,6 +8,7 @@ import { SilhouetteGroup } from '@/components/silhouette-group';
 import { Button } from '@/components/ui/button';
 import { ScreenMessage } from '@/components/ui/screen-message';
 import { Skeleton } from '@/components/ui/skeleton';
+import { useIsTallScreen } from '@/components/ui/use-is-tall-screen';
 import { useStores } from '@/stores/context';
 
 interface ProjectListPlaceholderProps {
@@ -18,11 +19,12 @@ interface ProjectListPlaceholderProps {
 /** What the list shows without rows: empty, failed to load, or loading. */
 export function ProjectListPlaceholder({ isRetrying, onRetry }: ProjectListPlaceholderProps) {
   const { isLoaded, hasLoadError } = useStore(useStores().projects);
+  const isTallScreen = useIsTallScreen();
 
   if (isLoaded) {
     return (
       <ScreenMessage
-        illustration={<SilhouetteGroup size={92} />}
+        illustration={<SilhouetteGroup size={isTallScreen ? 104 : 68} />}
         title="No videos yet"
         message="Pick a clip, tap someone to hide them, and see who can guess."
       >

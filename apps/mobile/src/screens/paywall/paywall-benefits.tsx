@@ -6,7 +6,7 @@ import { colors } from '@/theme/tokens';
 
 const BENEFITS = [
   'Masked clips and guessing games',
-  'Tall, square or wide, with no watermark',
+  'Three shapes, no watermark',
   'Only finished videos count',
 ];
 

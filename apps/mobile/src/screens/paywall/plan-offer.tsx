@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LegalLinks } from '@/components/legal-links';
 import { SilhouetteGroup } from '@/components/silhouette-group';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useIsTallScreen } from '@/components/ui/use-is-tall-screen';
 import { useBillingActions } from '@/components/use-billing-actions';
 import { navigateBack } from '@/navigation/navigate-back';
 import type { Plan } from '@/services/billing/billing';
@@ -20,16 +21,13 @@ import { PaywallBenefits } from './paywall-benefits';
 import { PlanCard } from './plan-card';
 import { describeBillingTerms } from './plan-text';
 
-/** Below this window height the prices need the illustration's space. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
-
 /** Shows skeletons while `plans` is empty. */
 export function PlanOffer({ plans }: { plans: Plan[] }) {
   const isOnline = useIsOnline();
   const { activeAction, notice, purchasePlan, restorePurchases } = useBillingActions(navigateBack);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
-  const isTallScreen = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isTallScreen = useIsTallScreen();
   const isLocked = !isOnline || activeAction !== null;
 
   const restoreButton = (

@@ -25,7 +25,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
           <View
             key={index}
             className={cx(
-              'h-[60px] flex-1 items-center justify-center rounded-md border-[1.5px] bg-card',
+              'h-14 flex-1 items-center justify-center rounded-sm border-[1.5px] bg-card',
               getBorderClass(index),
             )}
           >

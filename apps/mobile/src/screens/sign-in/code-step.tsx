@@ -84,10 +84,8 @@ export function CodeStep({ sentCode, onCodeSent, onBack }: CodeStepProps) {
         <Text role="heading" variant="heading">
           Check your email
         </Text>
-        <Text tone="secondary">
-          Enter the 6-digit code we sent to <Text variant="headline">{sentCode.email}</Text>. It
-          works for 10 minutes.
-        </Text>
+        <Text tone="secondary">Enter the 6-digit code we sent to</Text>
+        <Text variant="headline">{sentCode.email}</Text>
       </View>
       <OfflineBanner message={OFFLINE_MESSAGE} />
       <View className="gap-2">

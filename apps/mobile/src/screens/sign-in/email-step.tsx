@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LegalLinks } from '@/components/legal-links';
+import { SilhouetteGroup } from '@/components/silhouette-group';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Silhouette } from '@/components/ui/silhouette';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useIsTallScreen } from '@/components/ui/use-is-tall-screen';
 import { isPlausibleEmail, normalizeEmail } from '@/lib/email';
 import { useAndroidBack } from '@/navigation/use-android-back';
 import { useIsOnline, useServices, useStores } from '@/stores/context';
@@ -31,6 +32,8 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps) 
   const hasExpired = useStore(session, (state) => state.hasExpired);
   const returnToWelcome = useStore(ageGate, (state) => state.resetAnswer);
   const isOnline = useIsOnline();
+  const isTallScreen = useIsTallScreen();
+  const hasBanner = !isOnline || hasExpired;
   const [isSending, setIsSending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   useAndroidBack(true, returnToWelcome);
@@ -49,15 +52,18 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps) 
   }
 
   return (
-    <Screen header={<ScreenHeader onBack={returnToWelcome} />} contentClassName="gap-5">
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1 gap-1">
-          <Text role="heading" variant="heading">
-            Sign in
-          </Text>
-          <Text tone="secondary">New here? This creates your account.</Text>
-        </View>
-        <Silhouette size={56} />
+    <Screen
+      header={<ScreenHeader onBack={returnToWelcome} />}
+      contentClassName={isTallScreen ? 'gap-5' : 'gap-3'}
+    >
+      {isTallScreen && !hasBanner && <SilhouetteGroup size={96} />}
+      <View className="gap-1">
+        <Text role="heading" variant="heading" className="text-center">
+          Sign in to Whozit
+        </Text>
+        <Text variant="callout" tone="secondary" className="text-center">
+          New here? This creates your account.
+        </Text>
       </View>
       <OfflineBanner message={OFFLINE_MESSAGE} />
       {hasExpired && <Banner message="Your session ended. Sign in again to see your videos." />}
