@@ -10,12 +10,14 @@ from flask_cors import CORS
 from dev.controls import create_controls
 from dev.processors import OutcomeStore, copy_source, create_switching_processor
 from dev.stand_ins import CircleSelector, create_dev_adapters
+from dev.weight_free_tracker import WeightFreeTracker
 from whozit.api.server import serve_api
 from whozit.app import create_app
 from whozit.config import ApiSettings
 from whozit.database import create_database, create_database_engine
 from whozit.engine.settings import EngineSettings
 from whozit.engine.tracking.interfaces import Selector
+from whozit.engine.tracking.loading import load_selector, load_tracker
 from whozit.jobs.engine_processor import create_engine_processor
 from whozit.jobs.processing import Processor
 from whozit.jobs.scheduler import run_scheduler
@@ -63,12 +65,8 @@ class DevServer:
     def _create_selector(self) -> Selector:
         match self.engine:
             case Engine.REAL:
-                from whozit.engine.tracking.loading import load_selector
-
                 return load_selector(self.engine_settings)
             case Engine.WEIGHT_FREE:
-                from dev.weight_free_tracker import WeightFreeTracker
-
                 return WeightFreeTracker()
             case Engine.STAND_IN:
                 return CircleSelector()
@@ -80,12 +78,8 @@ class DevServer:
     def _create_engine(self) -> Processor:
         match self.engine:
             case Engine.REAL:
-                from whozit.engine.tracking.loading import load_tracker
-
                 return create_engine_processor(load_tracker(self.engine_settings))
             case Engine.WEIGHT_FREE:
-                from dev.weight_free_tracker import WeightFreeTracker
-
                 return create_engine_processor(WeightFreeTracker())
             case Engine.STAND_IN:
                 return copy_source

@@ -1,4 +1,4 @@
-"""Create the schema"""
+"""Create the schema."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -6,6 +6,8 @@ from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
+
+IS_IN_PROGRESS = sa.text("status IN ('draft', 'uploading', 'queued', 'tracking', 'rendering')")
 
 
 def upgrade() -> None:
@@ -25,14 +27,14 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key_digest", name=op.f("pk_rate_limits")),
     )
-    op.create_index(op.f("ix_rate_limits_expires_at"), "rate_limits", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_rate_limits_expires_at"), "rate_limits", ["expires_at"])
     op.create_table(
         "used_nonces",
         sa.Column("nonce_digest", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("nonce_digest", name=op.f("pk_used_nonces")),
     )
-    op.create_index(op.f("ix_used_nonces_expires_at"), "used_nonces", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_used_nonces_expires_at"), "used_nonces", ["expires_at"])
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -44,11 +46,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "identities",
-        sa.Column(
-            "provider",
-            sa.Enum("email", "apple", "google", name="authprovider", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("provider", sa.String(32), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -58,7 +56,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_identities")),
     )
-    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"])
     op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -69,8 +67,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
-    op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
-    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"])
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"])
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.Text(), nullable=False),
@@ -80,17 +78,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
     )
-    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"])
     op.create_table(
         "billing_periods",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("subscription_id", sa.Text(), nullable=False),
         sa.Column("store_transaction_id", sa.Text(), nullable=False),
-        sa.Column(
-            "plan",
-            sa.Enum("monthly", "yearly", "none", name="planname", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("plan", sa.String(32), nullable=False),
         sa.Column("is_trial", sa.Boolean(), nullable=False),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
@@ -133,69 +127,17 @@ def upgrade() -> None:
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
             nullable=True,
         ),
-        sa.Column(
-            "mode",
-            sa.Enum("masked", "game", name="projectmode", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("mode", sa.String(32), nullable=False),
         sa.Column("question", sa.Text(), nullable=True),
         sa.Column("countdown_sec", sa.Integer(), nullable=True),
         sa.Column("mute_until_reveal", sa.Boolean(), nullable=False),
-        sa.Column(
-            "shape",
-            sa.Enum("tall", "square", "wide", name="shape", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column(
-            "mask_color",
-            sa.Enum(
-                "sky",
-                "pink",
-                "yellow",
-                "green",
-                "black",
-                name="maskcolor",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("shape", sa.String(32), nullable=False),
+        sa.Column("mask_color", sa.String(32), nullable=False),
         sa.Column("consent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("consent_statement_version", sa.Integer(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "draft",
-                "uploading",
-                "queued",
-                "tracking",
-                "rendering",
-                "ready",
-                "failed",
-                "expired",
-                "deleted",
-                name="projectstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("status", sa.String(32), nullable=False),
         sa.Column("progress", sa.Double(), nullable=False),
-        sa.Column(
-            "failure_code",
-            sa.Enum(
-                "no_target",
-                "lost_track",
-                "too_short",
-                "too_long",
-                "unsupported_format",
-                "internal",
-                name="failurecode",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=True,
-        ),
+        sa.Column("failure_code", sa.String(32), nullable=True),
         sa.Column("charged", sa.Boolean(), nullable=False),
         sa.Column("attempt", sa.Integer(), nullable=False),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
@@ -212,27 +154,21 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
     )
-    op.create_index(op.f("ix_projects_status"), "projects", ["status"], unique=False)
-    op.create_index(
-        op.f("ix_projects_user_id_created_at"), "projects", ["user_id", "created_at"], unique=False
-    )
+    op.create_index(op.f("ix_projects_status"), "projects", ["status"])
+    op.create_index(op.f("ix_projects_user_id_created_at"), "projects", ["user_id", "created_at"])
     op.create_index(
         "uq_projects_subscription_in_progress",
         "projects",
         ["subscription_id"],
         unique=True,
-        postgresql_where=sa.text(
-            "status IN ('draft', 'uploading', 'queued', 'tracking', 'rendering')"
-        ),
+        postgresql_where=IS_IN_PROGRESS,
     )
     op.create_index(
         "uq_projects_user_in_progress",
         "projects",
         ["user_id"],
         unique=True,
-        postgresql_where=sa.text(
-            "status IN ('draft', 'uploading', 'queued', 'tracking', 'rendering')"
-        ),
+        postgresql_where=IS_IN_PROGRESS,
     )
     op.create_table(
         "result_assets",
@@ -254,9 +190,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("project_id", name=op.f("pk_result_assets")),
     )
-    op.create_index(
-        op.f("ix_result_assets_purged_at"), "result_assets", ["purged_at"], unique=False
-    )
+    op.create_index(op.f("ix_result_assets_purged_at"), "result_assets", ["purged_at"])
     op.create_table(
         "source_assets",
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -272,44 +206,18 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("project_id", name=op.f("pk_source_assets")),
     )
-    op.create_index(
-        op.f("ix_source_assets_purged_at"), "source_assets", ["purged_at"], unique=False
-    )
+    op.create_index(op.f("ix_source_assets_purged_at"), "source_assets", ["purged_at"])
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_source_assets_purged_at"), table_name="source_assets")
     op.drop_table("source_assets")
-    op.drop_index(op.f("ix_result_assets_purged_at"), table_name="result_assets")
     op.drop_table("result_assets")
-    op.drop_index(
-        "uq_projects_user_in_progress",
-        table_name="projects",
-        postgresql_where=sa.text(
-            "status IN ('draft', 'uploading', 'queued', 'tracking', 'rendering')"
-        ),
-    )
-    op.drop_index(
-        "uq_projects_subscription_in_progress",
-        table_name="projects",
-        postgresql_where=sa.text(
-            "status IN ('draft', 'uploading', 'queued', 'tracking', 'rendering')"
-        ),
-    )
-    op.drop_index(op.f("ix_projects_user_id_created_at"), table_name="projects")
-    op.drop_index(op.f("ix_projects_status"), table_name="projects")
     op.drop_table("projects")
     op.drop_table("billing_periods")
-    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
-    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
-    op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")
-    op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_table("identities")
     op.drop_table("users")
-    op.drop_index(op.f("ix_used_nonces_expires_at"), table_name="used_nonces")
     op.drop_table("used_nonces")
-    op.drop_index(op.f("ix_rate_limits_expires_at"), table_name="rate_limits")
     op.drop_table("rate_limits")
     op.drop_table("auth_codes")

@@ -13,6 +13,7 @@ from whozit import config
 from whozit.api.server import serve_api
 from whozit.app import create_routed_app
 from whozit.engine.settings import EngineSettings
+from whozit.engine.tracking.loading import load_selector, load_tracker
 from whozit.engine.tracking.preparation import is_model_prepared
 from whozit.jobs.engine_processor import create_engine_processor
 from whozit.jobs.scheduler import run_scheduler
@@ -35,8 +36,6 @@ def migrate() -> None:
 @click.command()
 def serve() -> None:
     """Serve the HTTP API and live status."""
-    from whozit.engine.tracking.loading import load_selector
-
     settings = _load_settings(config.ApiSettings)
     create_app = partial(
         create_production_app,
@@ -54,8 +53,6 @@ def serve() -> None:
 @click.command()
 def start_worker() -> None:
     """Process queued projects."""
-    from whozit.engine.tracking.loading import load_tracker
-
     settings = _load_settings(config.JobSettings)
     engine_settings = _require_model()
     configure_logging(settings.log_level)

@@ -3,7 +3,18 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    create_engine,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 Database = sessionmaker[Session]
@@ -52,3 +63,8 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_database(engine: Engine) -> Database:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Wait for other transactions that hold `key`, and hold it until this one ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key))))

@@ -18,8 +18,7 @@ class HttpAppleGrantClient:
     def __init__(self, settings: AppleSettings, http_client: httpx.Client) -> None:
         self._settings = settings
         self._http_client = http_client
-        self._private_key = settings.private_key_file.read_bytes()
-        self._create_client_secret()  # Fails at startup if the key is unusable.
+        self._private_key = jwt.Key.load(settings.private_key_file.read_bytes(), "ES256")
 
     def fetch_refresh_token(self, authorization_code: str) -> str | None:
         response = self._post_form(

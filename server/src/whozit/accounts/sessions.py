@@ -28,14 +28,14 @@ def issue_token(session: Session, secret_key: SecretStr, user_id: UUID) -> str:
     session.add(row)
     session.flush()
     claims = {"jti": str(row.id), "exp": row.expires_at}
-    return jwt.encode(claims, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _load_key(secret_key), ALGORITHM)
 
 
 def authenticate_token(database: Database, secret_key: SecretStr, token: str) -> Caller | None:
     """Return None for a token that is malformed, forged, expired or revoked."""
     try:
         claims = jwt.decode(
-            token, secret_key.get_secret_value(), [ALGORITHM], options={"require": ["exp", "jti"]}
+            token, _load_key(secret_key), [ALGORITHM], options={"require": ["exp", "jti"]}
         )
     except (jwt.InvalidTokenError, UnicodeError):
         return None
@@ -49,3 +49,7 @@ def revoke_session(database: Database, caller: Caller) -> None:
     with database.begin() as session:
         session.execute(delete(SessionRow).where(SessionRow.id == caller.session_id))
         publish_revocation(session, caller.session_id)
+
+
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)

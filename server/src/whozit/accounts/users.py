@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from whozit.accounts.interfaces import VerifiedIdentity
@@ -11,6 +11,7 @@ from whozit.accounts.models import IdentityRow, UserRow
 from whozit.accounts.schemas import Account, AuthProvider, User
 from whozit.api.errors import ApiError, ErrorCode
 from whozit.billing.entitlements import get_entitlement
+from whozit.database import acquire_advisory_lock
 
 
 def get_user(session: Session, user_id: UUID, *, lock: bool = False) -> UserRow:
@@ -43,7 +44,7 @@ def get_or_create_identity(
     """A new identity joins the user with the same authoritative email, or else a new user."""
     email = verified.email if verified.is_email_authoritative else None
     # Serializes parallel first sign-ins, which have no row to lock yet.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(email or verified.subject))))
+    acquire_advisory_lock(session, email or verified.subject)
     identity = session.get(IdentityRow, (provider, verified.subject))
     if identity is None:
         user = _get_or_create_user(session, email)

@@ -7,6 +7,7 @@ from typing import Any
 from apiflask import APIFlask, HTTPError
 from flask import Response, request
 from sqlalchemy import exc
+from werkzeug.exceptions import ClientDisconnected
 
 from whozit.api.body import discard_request_body
 from whozit.api.errors import ApiError, ErrorCode
@@ -24,6 +25,7 @@ CODES_BY_STATUS = {
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_handle_http_error)
     app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(ClientDisconnected, _handle_interrupted_body)
     app.register_error_handler(RecursionError, _handle_recursion_error)
     for database_error in (exc.OperationalError, exc.TimeoutError):
         app.register_error_handler(database_error, _handle_database_error)
@@ -59,6 +61,11 @@ def _handle_http_error(error: HTTPError) -> Response:
     response.status_code = error.status_code
     response.headers.update(error.headers)
     return response
+
+
+def _handle_interrupted_body(_error: ClientDisconnected) -> Response:
+    discard_request_body(request.environ)
+    return create_error_response(ApiError(ErrorCode.BAD_REQUEST, "The body is incomplete"))
 
 
 def _handle_recursion_error(_error: RecursionError) -> Response:

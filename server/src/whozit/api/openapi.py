@@ -30,6 +30,10 @@ def complete_spec(spec: dict[str, Any]) -> dict[str, Any]:
                 if parameter["name"] == "project_id":
                     parameter["schema"]["format"] = "uuid"
     _describe_upload(spec["paths"]["/projects/{project_id}/source"]["put"])
+    for download in ("result", "thumbnail"):
+        responses = spec["paths"][f"/projects/{{project_id}}/{download}"]["get"]["responses"]
+        responses["206"] = {**responses["200"], "description": "The requested `Range`"}
+    del spec["paths"]["/auth/apple/callback"]["post"]["responses"]["303"]["content"]
     return spec
 
 

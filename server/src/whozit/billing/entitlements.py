@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from whozit.api.errors import ApiError, ErrorCode
@@ -67,7 +68,7 @@ def _find_current_period(session: Session, user_id: UUID, now: datetime) -> Bill
         select(BillingPeriodRow)
         .join(SubscriptionRow)
         .where(SubscriptionRow.user_id == user_id, BillingPeriodRow.starts_at <= now + CLOCK_SKEW)
-        .distinct(BillingPeriodRow.subscription_id)
+        .ext(distinct_on(BillingPeriodRow.subscription_id))
         .order_by(BillingPeriodRow.subscription_id, BillingPeriodRow.starts_at.desc())
     )
     return max(

@@ -4,6 +4,7 @@ import logging
 from uuid import UUID
 
 from celery import Celery
+from kombu.transport.sqlalchemy import Channel as DatabaseChannel
 
 from whozit.config import DatabaseSettings
 from whozit.database import CONNECT_TIMEOUT_SEC, parse_database_url
@@ -46,7 +47,10 @@ class JobQueue:
         """Create the queue once, so that the API and workers do not race to create its tables."""
         with self._celery.connection_for_write() as connection:
             connection.ensure_connection(max_retries=0)
-            self._celery.amqp.queues[QUEUE_NAME].declare(channel=connection.default_channel)
+            channel = connection.default_channel
+            self._celery.amqp.queues[QUEUE_NAME].declare(channel=channel)
+            if isinstance(channel, DatabaseChannel):
+                channel.session.close()  # Declaring leaves a transaction open.
 
     def enqueue_project(self, project_id: UUID) -> None:
         """Never raises: the scheduler delivers a project again while it stays queued."""

@@ -43,6 +43,8 @@ def run_worker(settings: JobSettings, create_processor: Callable[[], Processor])
     signals.setup_logging.connect(keep_logging_configuration)
     celery = create_celery(settings)
     celery.conf.worker_proc_alive_timeout = PROCESS_START_TIMEOUT_SEC
+    # Tasks return nothing, so there is no result of a crashed process to wait for.
+    celery.conf.worker_lost_wait = 1
     celery.task(name=TASK_NAME, time_limit=settings.job_time_limit_sec)(run_task)
     celery.worker_main(
         [

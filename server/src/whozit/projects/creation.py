@@ -10,6 +10,7 @@ from whozit.accounts.users import get_user
 from whozit.api.errors import ApiError, ErrorCode
 from whozit.billing.entitlements import require_allowance
 from whozit.billing.models import BillingPeriodRow, SubscriptionRow
+from whozit.database import acquire_advisory_lock
 from whozit.projects.consent import require_consent
 from whozit.projects.lifecycle import SOURCE_RETENTION
 from whozit.projects.limits import check_limits
@@ -25,6 +26,8 @@ def create_project(services: Services, user_id: UUID, request: ProjectRequest) -
     check_limits(request)
     with services.database.begin() as session:
         get_user(session, user_id, lock=True)
+        # Serializes different users who send the same id, which has no row to lock yet.
+        acquire_advisory_lock(session, str(request.id))
         project = session.get(ProjectRow, request.id)
         if project is None:
             # In this order: once no job is running, its charge is committed and visible.

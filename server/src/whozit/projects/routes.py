@@ -61,7 +61,8 @@ def upload_source_chunk(project_id: UUID) -> Project:
     Errors: `offset_mismatch`, `chunk_incomplete`, `content_range_invalid`, `upload_closed`,
     `storage_full`, `server_busy`.
     """
-    request.max_content_length = uploads.MAX_CHUNK_BYTES
+    # Werkzeug refuses a streamed body that reaches the limit exactly.
+    request.max_content_length = uploads.MAX_CHUNK_BYTES + 1
     chunk = uploads.Chunk(request.headers.get("Content-Range"), iterate_request_body())
     return uploads.receive_chunk(get_services(), get_caller().user_id, project_id, chunk)
 
@@ -69,7 +70,7 @@ def upload_source_chunk(project_id: UUID) -> Project:
 @blueprint.get("/<uuid:project_id>/result")
 @blueprint.auth_required(bearer_auth)
 @blueprint.output(FileSchema(), content_type="video/mp4")
-@blueprint.doc(operation_id="downloadResult", responses={206: "The requested `Range`"})
+@blueprint.doc(operation_id="downloadResult")
 def download_result(project_id: UUID) -> Response:
     """Download the finished video.
 
@@ -83,7 +84,7 @@ def download_result(project_id: UUID) -> Response:
 @blueprint.get("/<uuid:project_id>/thumbnail")
 @blueprint.auth_required(bearer_auth)
 @blueprint.output(FileSchema(), content_type="image/jpeg")
-@blueprint.doc(operation_id="downloadThumbnail", responses={206: "The requested `Range`"})
+@blueprint.doc(operation_id="downloadThumbnail")
 def download_thumbnail(project_id: UUID) -> Response:
     """Download a masked frame of the finished video.
 

@@ -59,9 +59,12 @@ def receive_chunk(services: Services, user_id: UUID, project_id: UUID, chunk: Ch
 def _parse_content_range(header: str | None, project: ProjectRow) -> range:
     if match := CONTENT_RANGE_PATTERN.fullmatch(header or ""):
         first, last, total = map(int, match.groups())
-        if first <= last < total == project.source_size_bytes:
+        if first <= last < total == project.source_size_bytes and last - first < MAX_CHUNK_BYTES:
             return range(first, last + 1)
-    message = f"Content-Range must be 'bytes <first>-<last>/{project.source_size_bytes}'"
+    message = (
+        f"Content-Range must be 'bytes <first>-<last>/{project.source_size_bytes}' "
+        f"and span at most {MAX_CHUNK_BYTES} bytes"
+    )
     raise _create_error(ErrorCode.CONTENT_RANGE_INVALID, message, project)
 
 
