@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { maskColors } from '@/theme/tokens';
+
 import { buildProject, buildResult } from '../../dev/in-memory-server/records';
 import { clickButton } from '../support/actions';
 import { API_URL } from '../support/environment';
@@ -33,7 +35,7 @@ const PROJECTS = [
   createdAt: new Date(Date.now() - index * 1000).toISOString(),
 }));
 
-/** Serves the Welcome illustration, in another hue for each project, as the thumbnails. */
+/** Serves the Welcome illustration, in each project's mask color, as the thumbnails. */
 async function stubThumbnails(page: Page): Promise<void> {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/welcome');
@@ -41,11 +43,11 @@ async function stubThumbnails(page: Page): Promise<void> {
   const { x, y, width, height } = await illustration.boundingBox();
   const side = width * 0.9;
   const clip = { x: x + (width - side) / 2, y: y + height - side, width: side, height: side };
-  for (const [index, { id }] of PROJECTS.entries()) {
+  for (const { id, maskColor } of PROJECTS) {
     const body = await page.screenshot({
       type: 'jpeg',
       clip,
-      style: `#root { filter: hue-rotate(${(index - 1) * 130}deg) }`,
+      style: `path[fill="${maskColors.sky}"] { fill: ${maskColors[maskColor]} }`,
     });
     await page.route(`${API_URL}/projects/${id}/thumbnail`, (route) =>
       route.fulfill({ body, contentType: 'image/jpeg' }),
@@ -60,7 +62,7 @@ test('Home without rows', async ({ page, user, capture }) => {
   await page.getByLabel('Loading your videos').waitFor();
   await capture('home-loading');
 
-  await page.goto('about:blank');
+  await page.goto('/status');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await stubResponse(page, '/projects', { code: 'internal' }, 500);
   await page.goto('/');

@@ -9,7 +9,7 @@ export function AgeRestrictedScreen() {
       <ScreenMessage
         illustration={<Silhouette size={112} color={colors.outline} questionColor={colors.page} />}
         title="Whozit is for adults"
-        message="You need to be 18 or over to use it. No account was created, and nothing about you was sent to us."
+        message="You need to be 18 or over to use it, so you can’t continue. Your answer stays on this phone."
       />
     </Screen>
   );

@@ -38,7 +38,7 @@ export function ProjectListPlaceholder({ isRetrying, onRetry }: ProjectListPlace
         icon={CloudOff}
         tone="secondary"
         title="Couldn’t load your videos"
-        message="They’re safe. Check your connection and try again."
+        message="Nothing is lost. Check your connection, then try again."
       >
         <Button label="Try again" variant="secondary" busy={isRetrying} onPress={onRetry} />
       </ScreenMessage>
