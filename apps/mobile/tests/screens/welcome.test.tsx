@@ -31,6 +31,12 @@ test('an unknown link offers a way back to Welcome', async () => {
   expect(screen).toHavePathname('/welcome');
 });
 
+test('Back leaves a legal page that a link opened', async () => {
+  await renderApp(undefined, '/terms');
+  await pressButton('Back');
+  expect(screen).toHavePathname('/welcome');
+});
+
 test('a decline can be withdrawn before it is confirmed', async () => {
   await renderApp();
   await pressButton('I’m under 18');

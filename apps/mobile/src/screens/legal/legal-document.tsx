@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { navigateBackOrTo } from '@/navigation/navigate-back';
+import { useEntryRoute } from '@/navigation/use-entry-route';
 
 interface LegalDocumentProps {
   title: string;
@@ -11,8 +13,12 @@ interface LegalDocumentProps {
 }
 
 export function LegalDocument({ title, sections }: LegalDocumentProps) {
+  const entryRoute = useEntryRoute();
   return (
-    <Screen header={<ScreenHeader title={title} />} contentClassName="gap-5">
+    <Screen
+      header={<ScreenHeader title={title} onBack={() => navigateBackOrTo(entryRoute)} />}
+      contentClassName="gap-5"
+    >
       {Object.entries(sections).map(([heading, paragraph]) => (
         <View key={heading} className="gap-1">
           <Text role="heading" variant="headline">
