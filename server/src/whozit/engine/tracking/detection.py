@@ -10,6 +10,7 @@ from numpy.typing import NDArray
 
 from whozit.engine.tracking.geometry import Box, crop_square, place_window, resize
 from whozit.engine.tracking.interfaces import FrameSequence
+from whozit.engine.tracking.memory_bank import MemoryBank
 from whozit.engine.tracking.model.network import (
     Floats,
     ImageFeatures,
@@ -21,7 +22,7 @@ from whozit.engine.tracking.model.network import (
 from whozit.engine.tracking.soft_mask import BACKGROUND_LOGIT, SoftMask
 
 # The window's side, in long sides of the subject, and its minimum, in long sides of the frame.
-WINDOW_SCALE = 2.5
+WINDOW_SCALE = 2.0
 MIN_WINDOW_SIDE = 0.24
 WINDOW_GROWTH = 1.5
 EDGE_TOLERANCE_PIXELS = 3
@@ -44,7 +45,8 @@ class Detection:
     paint: SoftMask
     mask_score: float
     object_score: float
-    memory: Memory
+    embedding: Floats
+    pointer: Floats
 
     @property
     def is_confident(self) -> bool:
@@ -66,40 +68,55 @@ class Detector:
         self._frame = Box.cover_frame(frames.size)
         window = self.fit_window(subject.box)
         mask = SoftMask(window, subject.resample(window, window.size))
-        memory = self._memorize_prompt(index, mask, window)
-        self.prompted = Detection(index, subject.box, mask, mask, 1, np.inf, memory)
+        embedding, self._close_memory = self._memorize_prompt(index, mask, window)
+        pointer = self._close_memory.pointer
+        self.prompted = Detection(index, subject.box, mask, mask, 1, np.inf, embedding, pointer)
+
+    def memorize(self, detection: Detection, bank: MemoryBank) -> MemoryBank:
+        """Return `bank` with the detection added, unless the subject was probably absent."""
+        if detection.object_score < 0:
+            return bank
+        side = self._segmenter.input_size
+        probabilities = resize((1 + np.tanh(detection.mask.logits / 2)) / 2, (side, side))
+        memory = self._segmenter.encode_memory(detection.embedding, probabilities, detection.pointer)
+        window_share = float((detection.mask.logits > 0).mean())
+        return bank.add(memory, window_share * detection.mask_score**4)
 
     def fit_window(self, box: Box, min_side: float = 0) -> Box:
         side = max(box.long_side * WINDOW_SCALE, self._frame.long_side * MIN_WINDOW_SIDE, min_side)
         return place_window(box.center, side, self._frame.size)
 
-    def detect(self, index: int, window: Box, recent: Sequence[Memory]) -> Detection | None:
+    def detect(self, index: int, window: Box, bank: MemoryBank) -> Detection | None:
         """Look in `window`, and once more in a larger one if the window cuts the subject off."""
         image = self._frames.read_rgb(index)
-        return self._detect_in_image(index, image, window, recent)
+        return self._detect_in_image(index, image, window, bank)
 
     def search(
-        self, index: int, recent: Sequence[Memory], excluded: Sequence[SoftMask]
+        self, index: int, bank: MemoryBank, excluded: Sequence[SoftMask]
     ) -> Detection | None:
         """Look in the whole frame, with `excluded` grayed out, and confirm in a window."""
         image = self._frames.read_rgb(index).copy()
         for mask in excluded:
             image[mask.resample(self._frame, self._frame.size) > -2] = NEUTRAL_GRAY
         features = self._encode(image, self._frame)
-        prediction = self._segmenter.predict_from_memories(features, [self._wide_memory], recent)
+        prediction = self._predict(features, self._wide_memory, bank)
         box = SoftMask(self._frame, prediction.logits[prediction.get_best_candidate_index()]).box
         if box is None or prediction.object_score < MIN_OBJECT_SCORE:
             return None
-        return self._detect_in_image(index, image, self.fit_window(box), recent)
+        return self._detect_in_image(index, image, self.fit_window(box), bank)
 
     @cached_property
     def _wide_memory(self) -> Memory:
-        return self._memorize_prompt(self.prompted.index, self.prompted.mask, self._frame)
+        return self._memorize_prompt(self.prompted.index, self.prompted.mask, self._frame)[1]
+
+    def _predict(self, features: ImageFeatures, prompt: Memory, bank: MemoryBank) -> Prediction:
+        prompted = [prompt, *bank.list_anchors()]
+        return self._segmenter.predict_from_memories(features, prompted, bank.list_recent())
 
     def _encode(self, image: NDArray[np.uint8], window: Box) -> ImageFeatures:
         return self._segmenter.encode_image(crop_square(image, window, self._segmenter.input_size))
 
-    def _memorize_prompt(self, index: int, subject: SoftMask, window: Box) -> Memory:
+    def _memorize_prompt(self, index: int, subject: SoftMask, window: Box) -> tuple[Floats, Memory]:
         side = self._segmenter.input_size
         features = self._encode(self._frames.read_rgb(index), window)
         mask = SoftMask(Box(0, 0, side, side), subject.resample(window, (side, side)))
@@ -109,27 +126,26 @@ class Detector:
             (box.right / side, box.bottom / side, PointLabel.BOX_BOTTOM_RIGHT),
         ]
         pointer = self._segmenter.predict_from_prompt(features, corners).pointers[0]
-        return self._segmenter.encode_memory(features, (mask.logits > 0).astype(np.float32), pointer)
+        pixels = (mask.logits > 0).astype(np.float32)
+        return features.embedding, self._segmenter.encode_memory(features.embedding, pixels, pointer)
 
     def _detect_in_image(
         self,
         index: int,
         image: NDArray[np.uint8],
         window: Box,
-        recent: Sequence[Memory],
+        bank: MemoryBank,
         may_grow: bool = True,
     ) -> Detection | None:
         features = self._encode(image, window)
-        prediction = self._segmenter.predict_from_memories(features, [self.prompted.memory], recent)
+        prediction = self._predict(features, self._close_memory, bank)
         best = prediction.get_best_candidate_index()
         mask = SoftMask(window, prediction.logits[best].copy())
         if mask.box is None or prediction.object_score < MIN_OBJECT_SCORE:
             return None
         if may_grow and self._is_cut_off(mask.box, window):
             window = self.fit_window(mask.box, window.long_side * WINDOW_GROWTH)
-            return self._detect_in_image(index, image, window, recent, may_grow=False)
-        side = self._segmenter.input_size
-        probabilities = resize((1 + np.tanh(mask.logits / 2)) / 2, (side, side))
+            return self._detect_in_image(index, image, window, bank, may_grow=False)
         return Detection(
             index,
             mask.box,
@@ -137,7 +153,8 @@ class Detector:
             SoftMask(window, _unite_candidates(prediction, best)),
             float(prediction.scores[best]),
             prediction.object_score,
-            self._segmenter.encode_memory(features, probabilities, prediction.pointers[best]),
+            features.embedding,
+            prediction.pointers[best],
         )
 
     def _is_cut_off(self, box: Box, window: Box) -> bool:

@@ -1,14 +1,16 @@
 """Follows a visible subject from keyframe to keyframe, at a spacing that adapts to its motion."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 
 from whozit.engine.tracking.cuts import CutFinder
 from whozit.engine.tracking.detection import Detection, Detector
 from whozit.engine.tracking.geometry import Box, place_window
 from whozit.engine.tracking.interfaces import FrameSequence
-from whozit.engine.tracking.model.network import Memory
+from whozit.engine.tracking.memory_bank import MemoryBank
 
 MIN_INTERVAL_SECONDS = 0.08
 MAX_INTERVAL_SECONDS = 0.3
@@ -18,26 +20,17 @@ INTERVAL_FACTOR = 1.5
 STEADY_OVERLAP = 0.8
 UNSTEADY_OVERLAP = 0.6
 MIN_CONTINUITY = 0.2
-CONFIDENT_MEMORY_COUNT = 3
 # A window shrinks at most to this fraction per keyframe, so that scale changes gradually.
 MIN_WINDOW_SHRINKAGE = 0.85
 
 
-class MemoryBank:
-    """The latest detection, and the confident ones before it."""
+@dataclass(frozen=True)
+class Span:
+    """Two keyframes between which the subject stays visible, and the memories up to `end`."""
 
-    def __init__(self) -> None:
-        self._confident: list[Memory] = []
-
-    def admit(self, detection: Detection) -> None:
-        if detection.is_confident:
-            self._confident = [detection.memory, *self._confident][:CONFIDENT_MEMORY_COUNT]
-
-    def list_memories(self, latest: Detection | None = None) -> list[Memory]:
-        if latest is None or latest.object_score < 0:
-            return list(self._confident)
-        earlier = [memory for memory in self._confident if memory is not latest.memory]
-        return [latest.memory, *earlier][:CONFIDENT_MEMORY_COUNT]
+    start: Detection
+    end: Detection
+    bank: MemoryBank
 
 
 class Follower:
@@ -51,8 +44,8 @@ class Follower:
     def count_frames(self, seconds: float) -> int:
         return max(round(seconds / self._frame_seconds), 1)
 
-    def follow(self, start: Detection, stop: int, bank: MemoryBank) -> Iterator[Detection]:
-        """Yield the keyframes after `start`, up to `stop`, a cut, or the last visible frame."""
+    def follow(self, start: Detection, stop: int, bank: MemoryBank) -> Iterator[Span]:
+        """Yield the spans from `start`, up to `stop`, a cut, or the last visible frame."""
         current = start
         velocity = np.zeros(2)
         interval = MIN_INTERVAL_SECONDS
@@ -65,30 +58,27 @@ class Follower:
                 return
             shift = velocity * step
             window = self._predict_window(current, shift)
-            detection = self._detector.detect(index, window, bank.list_memories(current))
-            if not _is_continuation(current, detection, shift, step):
+            detection = self._detector.detect(index, window, bank)
+            if detection is None or not _is_continuation(current, detection, shift, step):
                 if step == 1:
                     return
                 interval = step // 2 * self._frame_seconds
                 continue
-            assert detection is not None
             interval = _adapt_interval(interval, current, detection)
             velocity = (detection.box.center - current.box.center) / step
-            bank.admit(detection)
+            bank = self._detector.memorize(detection, bank)
+            yield Span(current, detection, bank)
             current = detection
-            yield detection
 
-    def _predict_window(self, current: Detection, shift: np.typing.NDArray[np.float64]) -> Box:
+    def _predict_window(self, current: Detection, shift: NDArray[np.float64]) -> Box:
         min_side = current.mask.window.long_side * MIN_WINDOW_SHRINKAGE
         side = self._detector.fit_window(current.box, min_side).long_side
         return place_window(current.box.center + shift, side, self._frames.size)
 
 
 def _is_continuation(
-    current: Detection, detection: Detection | None, shift: np.typing.NDArray[np.float64], step: int
+    current: Detection, detection: Detection, shift: NDArray[np.float64], step: int
 ) -> bool:
-    if detection is None:
-        return False
     if current.is_confident and not detection.is_confident and step > 2:
         return False
     predicted = current.mask.translate(shift)

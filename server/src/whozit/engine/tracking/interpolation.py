@@ -6,12 +6,14 @@ disagree, flow has missed something, so the model runs on that frame instead.
 
 import math
 from collections.abc import Iterator
+from dataclasses import replace
 
 import cv2
 import numpy as np
 from numpy.typing import NDArray
 
 from whozit.engine.tracking.detection import Detection, Detector
+from whozit.engine.tracking.following import Span
 from whozit.engine.tracking.geometry import Box, Size, place_window, resize
 from whozit.engine.tracking.interfaces import FrameSequence
 from whozit.engine.tracking.model.network import Floats
@@ -24,7 +26,7 @@ MIN_FLOW_SIDE = 48
 # Room around the subject, in long sides of the subject.
 FLOW_PADDING = 0.2
 # The share of the two masks that lies beyond the other's margin.
-MAX_DISAGREEMENT = 0.04
+MAX_DISAGREEMENT = 0.1
 
 
 class Interpolator:
@@ -34,8 +36,9 @@ class Interpolator:
         self._detector = detector
         self._frames = frames
 
-    def iterate_masks(self, first: Detection, second: Detection) -> Iterator[tuple[int, SoftMask]]:
+    def iterate_masks(self, span: Span) -> Iterator[tuple[int, SoftMask]]:
         """Yield the index and mask of each frame strictly between the keyframes."""
+        first, second = span.start, span.end
         indexes = range(min(first.index, second.index) + 1, max(first.index, second.index))
         if not indexes:
             return
@@ -43,11 +46,11 @@ class Interpolator:
         middle_mask, disagreement = self._warp_both(first, second, middle_index)
         if disagreement > MAX_DISAGREEMENT:
             window = self._detector.fit_window(middle_mask.box or first.box)
-            middle = self._detector.detect(middle_index, window, [first.memory, second.memory])
+            middle = self._detector.detect(middle_index, window, span.bank)
             if middle and middle.mask.measure_overlap(middle_mask) > 0:
                 yield middle_index, middle.paint
-                yield from self.iterate_masks(first, middle)
-                yield from self.iterate_masks(middle, second)
+                yield from self.iterate_masks(replace(span, end=middle))
+                yield from self.iterate_masks(replace(span, start=middle))
                 return
         yield middle_index, middle_mask
         for index in indexes:

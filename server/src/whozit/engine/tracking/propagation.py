@@ -1,17 +1,17 @@
 """Tracks in one direction: follows the subject, and finds it again after it disappears."""
 
 from collections.abc import Callable, Iterator
-from copy import copy
-from itertools import pairwise
+from itertools import chain
 
 from whozit.engine.tracking.detection import Detection, Detector
-from whozit.engine.tracking.following import Follower, MemoryBank
+from whozit.engine.tracking.following import Follower, Span
+from whozit.engine.tracking.memory_bank import MemoryBank
 from whozit.engine.tracking.soft_mask import SoftMask
 
-Span = tuple[Detection, Detection]
-
-SEARCH_INTERVAL_SECONDS = 0.2
-MAX_LOOK_ALIKES_PER_FRAME = 2
+SEARCH_INTERVAL_SECONDS = 0.25
+# For this long, the place where the subject disappeared gets a close look of its own.
+NEARBY_SEARCH_SECONDS = 2.0
+MAX_CANDIDATES_PER_FRAME = 3
 MIN_IDENTITY_OVERLAP = 0.3
 
 
@@ -28,61 +28,62 @@ class Propagation:
         self._on_frame = on_frame
         self._bank = MemoryBank()
         self._last = self._last_confident = detector.prompted
-        self._look_alikes: list[Detection] = []
 
     def iterate_spans(self) -> Iterator[Span]:
-        """Yield pairs of keyframes between which the subject stays visible."""
-        while True:
-            for detection in self._follower.follow(self._last, self._stop, self._bank):
-                yield self._last, detection
-                self._advance(detection)
-            path = self._search()
-            if not path:
-                return
-            yield from pairwise([path[0], *path])
-            self._bank.admit(path[-1])
-            self._advance(path[-1])
+        """Yield every span in which the subject is visible. A later span overrides earlier ones."""
+        returns = [Span(self._last, self._last, self._bank)]
+        while returns:
+            yield from returns[1:]
+            found = returns[0]
+            for span in chain([found], self._follower.follow(found.end, self._stop, found.bank)):
+                self._last, self._bank = span.end, span.bank
+                if span.end.is_confident:
+                    self._last_confident = span.end
+                self._on_frame(span.end.index)
+                yield span
+            returns = self._search()
 
-    def _advance(self, detection: Detection) -> None:
-        self._last = detection
-        if detection.is_confident:
-            self._last_confident = detection
-        self._on_frame(detection.index)
-
-    def _search(self) -> list[Detection]:
-        """Return the keyframes from the subject's return to the frame where it was recognized."""
-        self._look_alikes = []
+    def _search(self) -> list[Span]:
+        """Return the frame where the subject is recognized, then the spans back to its return."""
+        look_alikes: list[Detection] = []
         step = self._follower.count_frames(SEARCH_INTERVAL_SECONDS) * self._direction
-        indexes = range(self._stop, self._last.index, -step)[::-1]
-        for attempt, index in enumerate(indexes):
+        for index in reversed(range(self._stop, self._last.index, -step)):
             self._on_frame(index)
             excluded: list[SoftMask] = []
-            candidate = self._detect_nearby(index) if attempt < 10 else None
-            while len(excluded) <= MAX_LOOK_ALIKES_PER_FRAME:
-                if candidate is None or not candidate.is_confident:
-                    candidate = self._detector.search(index, self._bank.list_memories(), excluded)
-                if candidate is None or not candidate.is_confident:
+            while len(excluded) < MAX_CANDIDATES_PER_FRAME:
+                candidate = self._find_candidate(index, excluded)
+                if candidate is None:
                     break
-                if path := self._trace_back(candidate):
-                    return path
-                self._look_alikes.insert(0, candidate)
+                if spans := self._trace_back(candidate, look_alikes):
+                    return spans
+                look_alikes = [candidate, *look_alikes[: 2 * MAX_CANDIDATES_PER_FRAME]]
                 excluded.append(candidate.paint)
-                candidate = None
         return []
 
-    def _detect_nearby(self, index: int) -> Detection | None:
-        window = self._detector.fit_window(self._last.box, self._last_confident.mask.window.long_side)
-        return self._detector.detect(index, window, self._bank.list_memories())
+    def _find_candidate(self, index: int, excluded: list[SoftMask]) -> Detection | None:
+        absent_frame_count = abs(index - self._last.index)
+        if not excluded and absent_frame_count < self._follower.count_frames(NEARBY_SEARCH_SECONDS):
+            min_side = self._last_confident.mask.window.long_side
+            window = self._detector.fit_window(self._last.box, min_side)
+            nearby = self._detector.detect(index, window, self._bank)
+            if nearby and nearby.is_confident:
+                return nearby
+        anywhere = self._detector.search(index, self._bank, excluded)
+        return anywhere if anywhere and anywhere.is_confident else None
 
-    def _trace_back(self, candidate: Detection) -> list[Detection]:
-        """Follow `candidate` back in time. Return nothing if that shows it to be someone else."""
-        path = [candidate]
-        bank = copy(self._bank)
-        for known in [*self._look_alikes, self._last_confident]:
-            path += self._follower.follow(path[-1], known.index, bank)
-            if path[-1].index != known.index:
+    def _trace_back(self, candidate: Detection, look_alikes: list[Detection]) -> list[Span]:
+        """Follow `candidate` back in time. Return nothing if that shows it to be someone else.
+
+        It is someone else if it leads to a known look-alike, or if it was already in view,
+        elsewhere, when the subject was last seen.
+        """
+        spans = [Span(candidate, candidate, self._detector.memorize(candidate, self._bank))]
+        for known in [*look_alikes, self._last_confident]:
+            spans += self._follower.follow(spans[-1].end, known.index, spans[-1].bank)
+            earliest = spans[-1].end
+            if earliest.index != known.index:
                 break
-            is_same = path[-1].mask.measure_overlap(known.mask) >= MIN_IDENTITY_OVERLAP
+            is_same = earliest.mask.measure_overlap(known.mask) >= MIN_IDENTITY_OVERLAP
             if is_same != (known is self._last_confident):
                 return []
-        return path[::-1]
+        return spans

@@ -9,12 +9,12 @@ from whozit.engine.outline import Outline
 from whozit.engine.request import Target
 from whozit.engine.tracking.cuts import CutFinder
 from whozit.engine.tracking.detection import Detector
-from whozit.engine.tracking.following import Follower
+from whozit.engine.tracking.following import Follower, Span
 from whozit.engine.tracking.interfaces import FrameSequence
 from whozit.engine.tracking.interpolation import Interpolator
 from whozit.engine.tracking.model.network import VideoSegmenter
 from whozit.engine.tracking.outlining import trace_outline
-from whozit.engine.tracking.propagation import Propagation, Span
+from whozit.engine.tracking.propagation import Propagation
 from whozit.engine.tracking.selection import SubjectSelector
 
 MAX_PENDING_SPAN_COUNT = 16
@@ -50,7 +50,7 @@ class ModelTracker:
         pending: deque[Future[dict[int, Outline]]] = deque()
 
         def outline_span(span: Span) -> dict[int, Outline]:
-            masks = [*interpolator.iterate_masks(*span), (span[1].index, span[1].paint)]
+            masks = [*interpolator.iterate_masks(span), (span.end.index, span.end.paint)]
             return {index: trace_outline(mask, frames.size) for index, mask in masks}
 
         with ThreadPoolExecutor(self._thread_count) as executor:
@@ -75,6 +75,5 @@ def _iterate_spans(
         on_progress(visited_count / frame_count)
 
     follower = Follower(detector, frames, CutFinder(frames))
-    yield detector.prompted, detector.prompted
     for stop in (frame_count - 1, 0):
         yield from Propagation(detector, follower, stop, report_frame).iterate_spans()

@@ -14,6 +14,8 @@ from whozit.engine.tracking.model.variants import Graph, Variant
 Floats = NDArray[np.float32]
 
 PROMPTED_SLOT = 6
+# The publisher attends to 6; more than 2 cost time and measured no better.
+RECENT_MEMORY_COUNT = 2
 
 
 class PointLabel(IntEnum):
@@ -91,21 +93,21 @@ class VideoSegmenter(Segmenter):
         self._memory_encoder = _open_session(settings, variant, Graph.MEMORY_ENCODER)
         self._memory_attention = _open_session(settings, variant, Graph.MEMORY_ATTENTION)
 
-    def encode_memory(self, features: ImageFeatures, mask: Floats, pointer: Floats) -> Memory:
+    def encode_memory(self, embedding: Floats, mask: Floats, pointer: Floats) -> Memory:
         """`mask` holds probabilities at the input size."""
-        (tokens,) = self._memory_encoder.run(None, {"embedding": features.embedding, "mask": mask})
+        (tokens,) = self._memory_encoder.run(None, {"embedding": embedding, "mask": mask})
         return Memory(tokens, pointer)
 
     def predict_from_memories(
         self, features: ImageFeatures, prompted: Sequence[Memory], recent: Sequence[Memory]
     ) -> Prediction:
-        """`recent` holds at most 6 memories, the latest first."""
-        memories = [*prompted, *recent]
+        """`recent` starts with the latest memory; the older ones contribute only their pointer."""
+        latest = recent[:RECENT_MEMORY_COUNT]
         inputs = {
             "embedding": features.embedding,
-            "memories": np.stack([memory.tokens for memory in memories]),
-            "slots": np.array([PROMPTED_SLOT] * len(prompted) + [*range(len(recent))], np.int64),
-            "pointers": np.stack([memory.pointer for memory in memories]),
+            "memories": np.stack([memory.tokens for memory in (*prompted, *latest)]),
+            "slots": np.array([PROMPTED_SLOT] * len(prompted) + [*range(len(latest))], np.int64),
+            "pointers": np.stack([memory.pointer for memory in (*prompted, *recent)]),
         }
         (conditioned,) = self._memory_attention.run(None, inputs)
         return self._decode(features, conditioned, [(0, 0, PointLabel.NONE)], is_prompted=False)
