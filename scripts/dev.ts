@@ -8,10 +8,7 @@ import { copySampleVideo } from './copy-sample-video';
 const REPOSITORY_DIRECTORY = path.join(__dirname, '..');
 const HEALTH_URL = 'http-get://127.0.0.1:8000/health';
 
-copySampleVideo(
-  path.join(REPOSITORY_DIRECTORY, 'server'),
-  path.join(REPOSITORY_DIRECTORY, 'dev/public'),
-);
+copySampleVideo();
 
 const { result } = concurrently(
   [

@@ -10,8 +10,16 @@ function downloadVideo(uri: string): void {
   Object.assign(document.createElement('a'), { href: uri, download: 'Whozit.mp4' }).click();
 }
 
+/** expo-video's web player ignores the promise of play(), which rejects on a pause or without a user gesture. */
+function ignorePlayRejection(event: PromiseRejectionEvent): void {
+  if (!(event.reason instanceof DOMException && event.reason.message.includes('play()'))) return;
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
 /** Stand-ins for the phone's media features. Saved and shared videos become downloads. */
 export function createBrowserMediaServices(): MediaServices {
+  window.addEventListener('unhandledrejection', ignorePlayRejection, { capture: true });
   let canAddPhotos: boolean | null = null;
 
   async function requestPhotoPermission(): Promise<void> {

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from '../support/actions';
 import { generateClip } from '../support/clips';
 import {
   chooseVideoFile,
-  getButton,
+  continueToOptions,
   giveConsent,
   listPrivateFiles,
   openPickVideo,
@@ -28,7 +29,7 @@ function recordSentPaths(page: Page): string[] {
 
 async function tapSubject(page: Page): Promise<void> {
   await chooseVideoFile(page, generateClip(6));
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
   await tapFrame(page);
 }
 
@@ -58,17 +59,30 @@ test('without a plan, Create opens the Paywall and nothing is sent', async ({ pa
   await page.goto('/create/pick');
   await tapSubject(page);
   await giveConsent(page);
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Create').click();
+  await clickButton(page, 'Next');
+  await clickButton(page, 'Create');
   await expect(page).toHaveURL(/\/paywall$/);
   expect(sentPaths).toEqual([]);
+});
+
+test('a video that cannot be cut is uploaded only after a confirmation', async ({ page, user }) => {
+  await openPickVideo(page, user);
+  await user.setJobOutcome('copy');
+  await chooseVideoFile(page, generateClip(6, 'mkv'));
+  await continueToOptions(page);
+  const sentPaths = recordSentPaths(page);
+  await clickButton(page, 'Create');
+  await expect(page.getByText('Upload the whole video?')).toBeVisible();
+  expect(sentPaths).toEqual([]);
+  await clickButton(page, 'Upload all of it');
+  await waitForResult(page);
 });
 
 test('Delete removes the server’s files and the cached copy', async ({ page, user }) => {
   const projectId = await openResult(page, user);
   expect(await listPrivateFiles(page)).toContainEqual(expect.stringContaining('Whozit.mp4'));
-  await getButton(page, 'Delete').click();
-  await getButton(page, 'Delete video').click();
+  await clickButton(page, 'Delete');
+  await clickButton(page, 'Delete video');
   await expect(page.getByText('No videos yet')).toBeVisible();
   expect(await user.listStorageKeys(projectId)).toEqual([]);
   await expect.poll(() => listPrivateFiles(page)).toEqual([]);

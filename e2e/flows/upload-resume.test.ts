@@ -1,12 +1,12 @@
 import type { Page, Route } from '@playwright/test';
 
+import { clickButton } from '../support/actions';
 import { generateClip } from '../support/clips';
 import {
   chooseVideoFile,
   continueToOptions,
   createProject,
   dropAfterFirstChunk,
-  getButton,
   openPickVideo,
   UPLOAD_URL,
   waitForResult,
@@ -31,7 +31,7 @@ test.beforeEach(async ({ page, user }) => {
 });
 
 for (const [trigger, resumeUpload] of Object.entries({
-  Retry: (page: Page) => getButton(page, 'Retry').click(),
+  Retry: (page: Page) => clickButton(page, 'Retry'),
   'a restart': (page: Page) => page.reload(),
 })) {
   test(`a paused upload resumes from the confirmed byte after ${trigger}`, async ({

@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { copySampleVideo } from '../../scripts/copy-sample-video';
+import { clickButton, getButton } from '../support/actions';
 import { generateClip } from '../support/clips';
 import {
   chooseVideoFile,
+  continueToOptions,
   createProject,
   dragSlider,
   dropAfterFirstChunk,
-  getButton,
   getOption,
   giveConsent,
   openPickVideo,
@@ -25,7 +27,7 @@ async function waitForThumbnails(page: Page, filmstripCount = 1): Promise<void> 
 
 /** Opens Select Target on the middle of the sample, where the rabbit stands in the open. */
 async function openRabbitFrame(page: Page): Promise<void> {
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
   await dragSlider(page, 'Frame', 0);
 }
 
@@ -34,10 +36,12 @@ async function tapRabbit(page: Page): Promise<void> {
 }
 
 async function chooseSample(page: Page): Promise<void> {
-  await getButton(page, 'Choose a video').click();
-  await getButton(page, /Use the sample video/).click();
-  await getButton(page, 'Pause').click();
+  await clickButton(page, 'Choose a video');
+  await clickButton(page, /Use the sample video/);
+  await clickButton(page, 'Pause');
 }
+
+test.beforeAll(() => copySampleVideo());
 
 test('the sample, from Pick Video to a game', async ({ page, user, capture }) => {
   await openPickVideo(page, user);
@@ -52,32 +56,32 @@ test('the sample, from Pick Video to a game', async ({ page, user, capture }) =>
   await capture('target-no-tap');
   await tapRabbit(page);
   await capture('target-tapped');
-  await getButton(page, 'About these rules').click();
+  await clickButton(page, 'About these rules');
   await capture('target-rules');
-  await getButton(page, 'Got it').click();
+  await clickButton(page, 'Got it');
   await giveConsent(page);
   await waitForMaskPreview(page);
   await capture('target-mask');
 
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
   await capture('options-masked');
   await getOption(page, 'Guessing game').click();
-  await getButton(page, 'Create').click();
+  await clickButton(page, 'Create');
   await capture('options-empty-question');
   await page.getByLabel('Question').fill('Who just woke up?');
   await getOption(page, 'Square').click();
   await capture('options-game');
-  await getButton(page, /^Countdown/).click();
+  await clickButton(page, /^Countdown/);
   await capture('options-countdown');
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
 
   await createProject(page);
   await expect(page.getByRole('progressbar', { name: 'Tracking' }).last()).toBeVisible();
   await capture('processing-tracking');
   await waitForResult(page);
-  await getButton(page, 'Pause').click();
+  await clickButton(page, 'Pause');
   await capture('result-game-question');
-  await getButton(page, 'Go to Masked').click();
+  await clickButton(page, 'Go to Masked');
   await capture('result-game');
 });
 
@@ -107,7 +111,7 @@ test('Options and upload states', async ({ page, context, user, capture }) => {
   await tapRabbit(page);
   await giveConsent(page);
   await waitForMaskPreview(page);
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
   await getOption(page, 'Tall').click();
   await getOption(page, 'Yellow').click();
   await getOption(page, 'Guessing game').click();
@@ -120,7 +124,7 @@ test('Options and upload states', async ({ page, context, user, capture }) => {
 
   await user.setJobOutcome('hold_tracking');
   const runningProjectId = await seedProject(user);
-  await getButton(page, 'Create').click();
+  await clickButton(page, 'Create');
   await expect(page.getByText('Finish current video first')).toBeVisible();
   await capture('options-in-progress');
   await user.api.deleteProject(runningProjectId);
@@ -131,7 +135,7 @@ test('Options and upload states', async ({ page, context, user, capture }) => {
   await capture('processing-uploading');
   await expect(page.getByText('Upload paused')).toBeVisible();
   await capture('processing-paused');
-  await getButton(page, 'Cancel').click();
+  await clickButton(page, 'Cancel');
   await capture('processing-cancel');
 
   await page.evaluate(async () =>
@@ -153,8 +157,17 @@ test('Options without allowance', async ({ page, user, capture }) => {
   await tapRabbit(page);
   await giveConsent(page);
   await capture('target-no-allowance');
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
   await capture('options-no-allowance');
+});
+
+test('Options with a video that cannot be cut', async ({ page, user, capture }) => {
+  await openPickVideo(page, user);
+  await chooseVideoFile(page, generateClip(6, 'mkv'));
+  await continueToOptions(page);
+  await clickButton(page, 'Create');
+  await expect(page.getByText('Upload the whole video?')).toBeVisible();
+  await capture('options-whole-upload');
 });
 
 test('failures', async ({ page, user, capture }) => {
@@ -192,17 +205,17 @@ test('Result states', async ({ page, context, user, capture }) => {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.reload();
   await waitForResult(page);
-  await getButton(page, 'Save to Photos').click();
-  await getButton(page, 'Don’t allow').click();
+  await clickButton(page, 'Save to Photos');
+  await clickButton(page, 'Don’t allow');
   await capture('result-permission-denied');
-  await getButton(page, 'Open Settings').click();
-  await getButton(page, /^Allow/).click();
-  await getButton(page, 'Save to Photos').click();
+  await clickButton(page, 'Open Settings');
+  await clickButton(page, /^Allow/);
+  await clickButton(page, 'Save to Photos');
   await capture('result-saved');
   await context.setOffline(true);
   await capture('result-offline-cached');
   await context.setOffline(false);
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Delete');
   await capture('result-delete');
 
   await user.backdateProject(projectId, 31);

@@ -1,10 +1,14 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { TestUser } from './test-user';
 
 /** A string must be the button's whole name. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 export async function requestSignInCode(page: Page, email: string): Promise<void> {

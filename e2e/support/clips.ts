@@ -5,8 +5,8 @@ import path from 'node:path';
 import { REPOSITORY_DIRECTORY, RUN_DIRECTORY } from './environment';
 
 /** Returns the path of a generated clip of a red disc, which always covers the frame's center. */
-export function generateClip(durationSeconds: number): string {
-  const clipPath = path.join(RUN_DIRECTORY, `clip-${durationSeconds}s.mp4`);
+export function generateClip(durationSeconds: number, extension = 'mp4'): string {
+  const clipPath = path.join(RUN_DIRECTORY, `clip-${durationSeconds}s.${extension}`);
   if (!existsSync(clipPath)) {
     const commandArguments = [
       'python',

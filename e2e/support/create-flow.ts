@@ -1,11 +1,10 @@
 import { expect, type Page, type Route } from '@playwright/test';
 
+import { clickButton, getButton } from './actions';
 import type { TestUser } from './test-user';
 
 export const UPLOAD_URL = '**/projects/*/source';
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 export const getOption = (page: Page, name: string) => page.getByRole('radio', { name });
 
 export async function openPickVideo(page: Page, user: TestUser): Promise<void> {
@@ -15,9 +14,9 @@ export async function openPickVideo(page: Page, user: TestUser): Promise<void> {
 }
 
 export async function chooseVideoFile(page: Page, videoPath: string): Promise<void> {
-  await getButton(page, 'Choose a video').click();
+  await clickButton(page, 'Choose a video');
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file…').click();
+  await clickButton(page, 'Choose a file…');
   await (await fileChooser).setFiles(videoPath);
 }
 
@@ -51,16 +50,16 @@ export async function waitForMaskPreview(page: Page): Promise<void> {
 
 /** Goes from Trim to Options, with a tap on the center of the frame. */
 export async function continueToOptions(page: Page): Promise<void> {
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
   await tapFrame(page);
   await giveConsent(page);
   await waitForMaskPreview(page);
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
 }
 
 /** Presses Create and returns the new project's id. */
 export async function createProject(page: Page): Promise<string> {
-  await getButton(page, 'Create').click();
+  await clickButton(page, 'Create');
   await page.waitForURL('**/projects/*');
   return new URL(page.url()).pathname.replace('/projects/', '');
 }

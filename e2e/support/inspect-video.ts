@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-/** Shares of a frame's pixels, 0-1, in the generated clip's red and in the default mask color. */
+/** Shares of a frame's pixels, 0-1, in the generated clip's red, the default mask color and a game card's white. */
 interface FrameColors {
   subjectShare: number;
   maskShare: number;
+  cardShare: number;
 }
 
 interface VideoInspection {
@@ -40,12 +41,18 @@ export function inspectVideo(
         const { data } = context.getImageData(0, 0, size, size);
         let subjectCount = 0;
         let maskCount = 0;
+        let cardCount = 0;
         for (let offset = 0; offset < data.length; offset += 4) {
           const [red = 0, green = 0, blue = 0] = data.subarray(offset, offset + 3);
           if (red > 150 && green < 90 && blue < 90) subjectCount++;
           if (Math.hypot(red - 56, green - 189, blue - 248) < 25) maskCount++;
+          if (Math.min(red, green, blue) > 230) cardCount++;
         }
-        frames.push({ subjectShare: subjectCount / size ** 2, maskShare: maskCount / size ** 2 });
+        frames.push({
+          subjectShare: subjectCount / size ** 2,
+          maskShare: maskCount / size ** 2,
+          cardShare: cardCount / size ** 2,
+        });
       }
       return {
         width: video.videoWidth,

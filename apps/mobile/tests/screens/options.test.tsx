@@ -1,6 +1,6 @@
-import { buildProject } from '@dev/in-memory-server/records';
 import { AxiosError } from 'axios';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { buildProject } from '@dev/in-memory-server/records';
 
 import {
   chooseOption,
@@ -34,6 +34,23 @@ describe('gates', () => {
     await pressButton('Create');
     expect(screen).toHavePathname('/paywall');
     expect(getFootageRequests(app)).toEqual([]);
+  });
+
+  test('a purchase returns to Options with the draft', async () => {
+    await openOptions({ state: 'none' });
+    await chooseOption('Pink');
+    await pressButton('Create');
+    await pressButton('Start free trial');
+    expect(screen).toHavePathname('/create/options');
+    expect(screen.getByRole('radio', { name: 'Pink' })).toBeChecked();
+  });
+
+  test('an ended session leads to Sign-in and removes the draft’s footage', async () => {
+    const app = await openOptions();
+    app.server.state.emailsByToken.clear();
+    await pressButton('Create');
+    expect(screen).toHavePathname('/sign-in');
+    expect(app.services.media.files.listPaths()).toEqual([]);
   });
 
   test('acceptance check 12: Offline create', async () => {

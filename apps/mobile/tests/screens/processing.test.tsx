@@ -1,7 +1,7 @@
-import { buildProject, buildResult } from '@dev/in-memory-server/records';
-import { HttpError } from '@dev/in-memory-server/route';
 import { AxiosError } from 'axios';
 import { act, screen } from 'expo-router/testing-library';
+import { buildProject, buildResult } from '@dev/in-memory-server/records';
+import { HttpError } from '@dev/in-memory-server/route';
 
 import { CHUNK_BYTES } from '@/services/resumable-upload';
 

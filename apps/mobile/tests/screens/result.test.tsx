@@ -1,8 +1,8 @@
-import { buildProject, buildResult } from '@dev/in-memory-server/records';
-import { HttpError } from '@dev/in-memory-server/route';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
+import { HttpError } from '@dev/in-memory-server/route';
+import { buildProject, buildResult } from '@dev/in-memory-server/records';
 
 import { fireAccessibilityAction, getPlayer } from '../support/create-flow';
 import {

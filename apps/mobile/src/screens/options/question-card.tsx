@@ -11,7 +11,11 @@ export function QuestionCard({ question, size }: { question: string; size: Size 
   const fontSize = shortSide * (question.length > 30 ? 0.065 : 0.09);
   const badgeSize = shortSide * 0.14;
   return (
-    <View className="absolute inset-0 items-center justify-center bg-black/35">
+    // Social apps cover the bottom third of a tall video.
+    <View
+      className="absolute inset-0 items-center justify-end bg-black/35"
+      style={{ paddingBottom: size.height * (size.height > size.width ? 0.35 : 0.08) }}
+    >
       <View className="max-w-[84%] items-center" style={{ transform: CARD_TILT }}>
         <View
           className="z-10 items-center justify-center rounded-full border-2 border-primary bg-accent"
