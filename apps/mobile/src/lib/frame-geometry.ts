@@ -1,5 +1,7 @@
 import { clamp } from 'react-native-reanimated';
 
+const SUBJECT_MARGIN = 0.05;
+
 export interface Size {
   width: number;
   height: number;
@@ -31,8 +33,10 @@ export function movePoint(point: Point, offset: Point): Point {
   return { x: clamp(point.x + offset.x, 0, 1), y: clamp(point.y + offset.y, 0, 1) };
 }
 
-/** Returns the smallest shift of a centered crop that holds the subject's span, all in 0-1. */
-function getCropStart(cropSpan: number, subjectStart: number, subjectEnd: number): number {
+/** Returns the smallest shift of a centered crop that holds the subject with a margin, all in 0-1. */
+function getCropStart(cropSpan: number, subjectValues: number[]): number {
+  const subjectStart = Math.min(...subjectValues) - SUBJECT_MARGIN;
+  const subjectEnd = Math.max(...subjectValues) + SUBJECT_MARGIN;
   const start =
     subjectEnd - subjectStart > cropSpan
       ? (subjectStart + subjectEnd - cropSpan) / 2
@@ -53,7 +57,7 @@ export function coverRectangle(
   const height = width / aspectRatio;
   const xValues = subjectPoints.map(({ x }) => x);
   const yValues = subjectPoints.map(({ y }) => y);
-  const left = getCropStart(container.width / width, Math.min(...xValues), Math.max(...xValues));
-  const top = getCropStart(container.height / height, Math.min(...yValues), Math.max(...yValues));
+  const left = getCropStart(container.width / width, xValues);
+  const top = getCropStart(container.height / height, yValues);
   return { x: -left * width, y: -top * height, width, height };
 }

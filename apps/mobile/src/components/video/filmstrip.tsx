@@ -2,47 +2,50 @@ import { Image } from 'expo-image';
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { Skeleton } from '@/components/ui/skeleton';
 import type { Thumbnail } from '@/services/media/media-services';
+import type { SourceVideo } from '@/services/media/source-video';
 import { useServices } from '@/stores/context';
 
-const THUMBNAIL_COUNT = 8;
+const TILE_INDICES = [0, 1, 2, 3, 4, 5, 6, 7];
 
 interface FilmstripProps {
-  videoUri: string;
+  source: SourceVideo;
   start: number;
   end: number;
 }
 
-/** Evenly spaced frames between two times. Fills its parent. */
-export const Filmstrip = memo(function Filmstrip({ videoUri, start, end }: FilmstripProps) {
+/** Evenly spaced frames between two times. Fills its parent. Until they load, it repeats the poster. */
+export const Filmstrip = memo(function Filmstrip({ source, start, end }: FilmstripProps) {
   const { frames } = useServices().media;
   const [thumbnails, setThumbnails] = useState<Thumbnail[] | null>(null);
 
   useEffect(() => {
     let isCurrent = true;
-    const interval = (end - start) / THUMBNAIL_COUNT;
-    const times = Array.from({ length: THUMBNAIL_COUNT }, (_, i) => start + (i + 0.5) * interval);
+    const interval = (end - start) / TILE_INDICES.length;
+    const times = TILE_INDICES.map((index) => start + (index + 0.5) * interval);
     void frames
-      .extractThumbnails(videoUri, times)
-      // The controls work on a blank strip.
-      .catch(() => [])
+      .extractThumbnails(source.uri, times)
+      // The controls also work on the repeated poster.
+      .catch(() => null)
       .then((images) => isCurrent && setThumbnails(images));
     return () => {
       isCurrent = false;
     };
-  }, [frames, videoUri, start, end]);
+  }, [frames, source.uri, start, end]);
 
-  if (!thumbnails) return <Skeleton className="absolute inset-0 rounded-xs" />;
   return (
-    <View aria-hidden className="absolute inset-0 flex-row overflow-hidden rounded-xs bg-raised">
-      {thumbnails.map((thumbnail, index) => (
+    <View
+      aria-hidden
+      aria-busy={!thumbnails}
+      testID="filmstrip"
+      className="absolute inset-0 flex-row overflow-hidden rounded-xs bg-raised"
+    >
+      {TILE_INDICES.map((index) => (
         <Image
           key={index}
-          source={thumbnail}
+          source={thumbnails?.[index] ?? source.poster}
           cachePolicy="none"
-          transition={150}
-          style={{ flex: 1 }}
+          style={{ flex: 1, opacity: thumbnails ? 1 : 0.5 }}
         />
       ))}
     </View>

@@ -33,6 +33,7 @@ export function OutputPreview({ draft }: { draft: CompleteDraft }) {
       {width > 0 && (
         <View className="overflow-hidden rounded-md bg-card" style={size}>
           <FrameImage uri={frame.uri} rectangle={frameRectangle} />
+          {options.mode === 'game' && <View className="absolute inset-0 bg-black/50" />}
           <TargetOverlay
             size={size}
             frame={frameRectangle}
@@ -41,7 +42,11 @@ export function OutputPreview({ draft }: { draft: CompleteDraft }) {
             maskColor={maskColors[options.maskColor]}
           />
           {options.mode === 'game' && (
-            <QuestionCard question={normalizeQuestion(options.question)} size={size} />
+            <QuestionCard
+              question={normalizeQuestion(options.question)}
+              maskColor={options.maskColor}
+              size={size}
+            />
           )}
         </View>
       )}

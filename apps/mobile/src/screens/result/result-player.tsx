@@ -30,10 +30,10 @@ export function ResultPlayer({ uri, durationSeconds, parts, onDownloadAgain }: R
         <Pressable aria-hidden className="flex-1" onPress={playback.togglePaused}>
           <VideoSurface player={playback.player} />
         </Pressable>
-        <View className="absolute left-screen top-2.5 rounded-full bg-page">
+        <View className="absolute top-2.5 self-center rounded-full bg-page">
           <Chip label="Only you can see this" tone="success" icon={Lock} />
         </View>
-        <View className="absolute bottom-2.5 right-screen rounded-xs bg-black/70 px-2 py-1">
+        <View className="absolute bottom-2.5 self-center rounded-full bg-black/70 px-2.5 py-1">
           <Text variant="micro" style={{ fontVariant: ['tabular-nums'] }}>
             {formatTimecode(playback.positionSeconds)} / {formatTimecode(durationSeconds)}
           </Text>

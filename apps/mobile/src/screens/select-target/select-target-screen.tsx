@@ -86,7 +86,7 @@ function TargetEditor({ source }: { source: SourceVideo }) {
           onEnd={endScrub}
         >
           <View className="h-10">
-            <Filmstrip videoUri={source.uri} {...range} />
+            <Filmstrip source={source} {...range} />
           </View>
         </Scrubber>
         <ConsentCard />

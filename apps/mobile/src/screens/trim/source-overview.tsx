@@ -47,7 +47,7 @@ export function SourceOverview({ source, range, controls }: SourceOverviewProps)
       <GestureDetector gesture={controls.createOverviewGesture(pixelsPerSecond)}>
         <View className="h-11 justify-center" onLayout={handleLayout} {...adjustableProps}>
           <View className="h-7 opacity-60">
-            <Filmstrip videoUri={source.uri} start={0} end={source.durationSeconds} />
+            <Filmstrip source={source} start={0} end={source.durationSeconds} />
           </View>
           <Animated.View style={[styles.marker, markerStyle]} />
         </View>

@@ -32,7 +32,7 @@ export function TrimTimeline({ source, range, playhead, ...callbacks }: TrimTime
   const controls = useTrimControls(range, source.durationSeconds, callbacks);
   return (
     <View className="gap-2">
-      <TrimTrack videoUri={source.uri} range={range} playhead={playhead} controls={controls} />
+      <TrimTrack source={source} range={range} playhead={playhead} controls={controls} />
       <View className="flex-row flex-wrap justify-between gap-x-4">
         <Timestamp label="Start" seconds={range.start} />
         <Timestamp label="End" seconds={range.end} />

@@ -14,6 +14,7 @@ import { Filmstrip } from '@/components/video/filmstrip';
 import { useLayoutSize } from '@/components/video/use-layout-size';
 import { formatTimecode } from '@/lib/time-format';
 import type { TimeRange, TrimPart } from '@/lib/trim-range';
+import type { SourceVideo } from '@/services/media/source-video';
 import { colors, radii } from '@/theme/tokens';
 
 import type { TrimControls } from './use-trim-controls';
@@ -28,13 +29,13 @@ const BORDER_WIDTH = 3;
 const PART_LABELS = { start: 'Clip start', end: 'Clip end', selection: 'Clip position' };
 
 interface TrimTrackProps {
-  videoUri: string;
+  source: SourceVideo;
   range: TimeRange;
   playhead: SharedValue<number>;
   controls: TrimControls;
 }
 
-export function TrimTrack({ videoUri, range, playhead, controls }: TrimTrackProps) {
+export function TrimTrack({ source, range, playhead, controls }: TrimTrackProps) {
   const { liveRange, viewport, liveViewportStart } = controls;
   const [{ width }, handleLayout] = useLayoutSize();
   const pixelsPerSecond = width / (viewport.end - viewport.start);
@@ -80,7 +81,7 @@ export function TrimTrack({ videoUri, range, playhead, controls }: TrimTrackProp
         style={{ marginHorizontal: stripLeft, marginVertical: BORDER_WIDTH }}
         onLayout={handleLayout}
       >
-        <Filmstrip videoUri={videoUri} {...viewport} />
+        <Filmstrip source={source} {...viewport} />
         <Animated.View style={[styles.shade, leftShadeStyle]} />
         <Animated.View style={[styles.shade, rightShadeStyle]} />
         <Animated.View style={[styles.playhead, playheadStyle]} />

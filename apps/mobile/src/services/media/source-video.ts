@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { validateSource, type SourceRefusal } from '@/lib/source-limits';
 
-import type { MediaServices, PickedVideo } from './media-services';
+import type { MediaServices, PickedVideo, Thumbnail } from './media-services';
 import { readFileSize } from './private-files';
 import { readVideoEnd, resolveFrameTime } from './video-index';
 
@@ -11,6 +11,8 @@ export interface SourceVideo {
   directory: string;
   path: string;
   uri: string;
+  /** The first frame. */
+  poster: Thumbnail;
   aspectRatio: number;
   durationSeconds: number;
   sizeBytes: number;
@@ -58,9 +60,9 @@ async function inspectVideo(
   const refusal = validateSource({ ...video, ...properties });
   if (refusal) return { refusal };
   // Rejects when this phone has no decoder for the video.
-  await frames.extractThumbnails(uri, [0]);
+  const [poster] = await frames.extractThumbnails(uri, [0]);
   const aspectRatio = video.width / video.height;
-  return { source: { directory, path, uri, aspectRatio, ...properties } };
+  return { source: { directory, path, uri, poster, aspectRatio, ...properties } };
 }
 
 /** Stores the frame that is on screen at `positionSeconds` as a JPEG file. */
