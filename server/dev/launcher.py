@@ -123,21 +123,18 @@ def _prepare_engine(engine: Engine, engine_settings: EngineSettings) -> Engine:
 
 def _supervise_processes(server: DevServer) -> None:
     """Stop all three processes on SIGINT, on SIGTERM, or when one of them ends."""
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
     processes = [
         start_process("API", server.run_api),
         start_process("worker", server.run_worker),
         start_process("scheduler", server.run_scheduler),
     ]
-    try:
-        ended_sentinels = wait([process.sentinel for process in processes])
-        ended = next(process for process in processes if process.sentinel in ended_sentinels)
+    stop_reader, stop_writer = socket.socketpair()
+    # The handler raises nothing, so a repeated signal cannot interrupt the cleanup.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: stop_writer.send(b"\0"))
+    ready = wait([stop_reader, *(process.sentinel for process in processes)])
+    for process in processes:
+        kill_process(process)
+    if stop_reader not in ready:
+        ended = next(process for process in processes if process.sentinel in ready)
         raise click.ClickException(f"The {ended.name} stopped unexpectedly.")
-    except KeyboardInterrupt:
-        pass
-    finally:
-        # Process managers often send a second signal, which must not interrupt the cleanup.
-        for signal_number in (signal.SIGINT, signal.SIGTERM):
-            signal.signal(signal_number, signal.SIG_IGN)
-        for process in processes:
-            kill_process(process)

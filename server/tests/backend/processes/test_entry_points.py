@@ -116,6 +116,12 @@ def test_command_imports_only_what_it_needs(command, forbidden_modules):
     assert modules & forbidden_modules == set()
 
 
+def test_onnx_runtime_telemetry_is_off():
+    script = "import os, whozit; print(os.environ['ORT_DISABLE_TELEMETRY'])"
+
+    assert run_python("-c", script, ORT_DISABLE_TELEMETRY="0").stdout == "1\n"
+
+
 def test_dev_server_reports_an_unreachable_database_in_one_line(tmp_path):
     options = ["--host=127.0.0.1", f"--port={find_free_port()}", f"--data-directory={tmp_path}"]
     url = f"postgresql://ada:hunter2@127.0.0.1:{find_free_port()}/whozit"
@@ -145,6 +151,7 @@ def dev_client(empty_database_url, tmp_path_factory):
     finally:
         children = process.children(recursive=True)
         process.terminate()
+        process.terminate()  # As when both a process manager and uv forward the signal.
         process.wait()
     wait_until(lambda: not any(map(is_alive, children)))
 
