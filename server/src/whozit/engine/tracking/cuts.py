@@ -29,7 +29,13 @@ class CutFinder:
                 return index
         return stop
 
+    def is_beside_cut(self, index: int) -> bool:
+        """Return whether frame `index` is the first or the last at a cut."""
+        return self._is_shot_start(index) or self._is_shot_start(index + 1)
+
     def _is_shot_start(self, index: int) -> bool:
+        if not 0 < index < len(self._frames.timestamps):
+            return False
         difference = self._measure_difference(index)
         if difference < MIN_CUT_DIFFERENCE:
             return False

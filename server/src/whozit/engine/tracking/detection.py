@@ -8,6 +8,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
+from whozit.engine.tracking.appearance import compute_color_histogram, measure_color_similarity
 from whozit.engine.tracking.geometry import Box, crop_square, place_window, resize
 from whozit.engine.tracking.interfaces import FrameSequence
 from whozit.engine.tracking.memory_bank import MemoryBank
@@ -19,6 +20,7 @@ from whozit.engine.tracking.model.network import (
     Prediction,
     VideoSegmenter,
 )
+from whozit.engine.tracking.outlining import PAINT_LOGIT
 from whozit.engine.tracking.soft_mask import BACKGROUND_LOGIT, SoftMask
 
 # The window's side, in long sides of the subject, and its minimum, in long sides of the frame.
@@ -28,10 +30,14 @@ WINDOW_GROWTH = 1.5
 EDGE_TOLERANCE_PIXELS = 3
 # Below this object score the subject is absent; from the next two, the detection is confident.
 MIN_OBJECT_SCORE = -3.0
-CONFIDENT_OBJECT_SCORE = 1.0
+CONFIDENT_OBJECT_SCORE = 0.0
 CONFIDENT_MASK_SCORE = 0.5
 # Another of the model's candidates is painted too if it is at most this many times larger.
 MAX_ALTERNATIVE_AREA = 1.6
+# The painted logits rise as the mask's score falls below this, typically behind an occluder.
+CERTAIN_MASK_SCORE = 0.9
+DOUBT_LOGIT_GAIN = 10.0
+MAX_DOUBT_LOGIT = 2.5
 NEUTRAL_GRAY = 128
 
 
@@ -74,11 +80,13 @@ class Detector:
 
     def memorize(self, detection: Detection, bank: MemoryBank) -> MemoryBank:
         """Return `bank` with the detection added, unless the subject was probably absent."""
-        if detection.object_score < 0:
+        if detection.object_score < CONFIDENT_OBJECT_SCORE:
             return bank
         side = self._segmenter.input_size
         probabilities = resize((1 + np.tanh(detection.mask.logits / 2)) / 2, (side, side))
-        memory = self._segmenter.encode_memory(detection.embedding, probabilities, detection.pointer)
+        memory = self._segmenter.encode_memory(
+            detection.embedding, probabilities, detection.pointer
+        )
         window_share = float((detection.mask.logits > 0).mean())
         return bank.add(memory, window_share * detection.mask_score**4)
 
@@ -105,6 +113,13 @@ class Detector:
             return None
         return self._detect_in_image(index, image, self.fit_window(box), bank)
 
+    def compare_colors(self, first: Detection, second: Detection) -> float:
+        histograms = [
+            compute_color_histogram(self._frames.read_rgb(detection.index), detection.mask)
+            for detection in (first, second)
+        ]
+        return measure_color_similarity(*histograms)
+
     @cached_property
     def _wide_memory(self) -> Memory:
         return self._memorize_prompt(self.prompted.index, self.prompted.mask, self._frame)[1]
@@ -127,7 +142,9 @@ class Detector:
         ]
         pointer = self._segmenter.predict_from_prompt(features, corners).pointers[0]
         pixels = (mask.logits > 0).astype(np.float32)
-        return features.embedding, self._segmenter.encode_memory(features.embedding, pixels, pointer)
+        return features.embedding, self._segmenter.encode_memory(
+            features.embedding, pixels, pointer
+        )
 
     def _detect_in_image(
         self,
@@ -167,6 +184,8 @@ def _unite_candidates(prediction: Prediction, best: int) -> Floats:
     best_pixels = prediction.logits[best] > 0
     areas = (prediction.logits[1:] > 0).sum(axis=(1, 2))
     united = prediction.logits[1:][areas <= MAX_ALTERNATIVE_AREA * best_pixels.sum()].max(axis=0)
-    _, labels = cv2.connectedComponents((united > -2).view(np.uint8))
+    doubt = DOUBT_LOGIT_GAIN * (CERTAIN_MASK_SCORE - prediction.scores[best])
+    united += np.clip(doubt, 0, MAX_DOUBT_LOGIT)
+    _, labels = cv2.connectedComponents((united > PAINT_LOGIT).view(np.uint8))
     is_touching = np.isin(labels, [0, *np.unique(labels[best_pixels])])
     return np.where(is_touching, united, np.float32(BACKGROUND_LOGIT))

@@ -32,6 +32,11 @@ class Span:
     end: Detection
     bank: MemoryBank
 
+    @property
+    def inner_indexes(self) -> range:
+        first, last = sorted([self.start.index, self.end.index])
+        return range(first + 1, last)
+
 
 class Follower:
     def __init__(self, detector: Detector, frames: FrameSequence, cuts: CutFinder) -> None:

@@ -32,7 +32,7 @@ class Box:
 
     @property
     def center(self) -> NDArray[np.float64]:
-        return np.array([self.left + self.right, self.top + self.bottom]) / 2
+        return np.array([(self.left + self.right) / 2, (self.top + self.bottom) / 2])
 
     @property
     def slices(self) -> tuple[slice, slice]:
@@ -81,7 +81,7 @@ def place_window(center: NDArray[np.float64], size: ArrayLike, frame_size: Size)
 
 
 def resize(image: NDArray[Scalar], size: Size) -> NDArray[Scalar]:
-    return np.asarray(cv2.resize(np.asarray(image, order="A"), size), image.dtype)  # type: ignore[arg-type]
+    return np.asarray(cv2.resize(np.asarray(image), size), image.dtype)
 
 
 def crop_square(image: NDArray[Scalar], window: Box, side: int) -> NDArray[Scalar]:

@@ -39,7 +39,7 @@ class Interpolator:
     def iterate_masks(self, span: Span) -> Iterator[tuple[int, SoftMask]]:
         """Yield the index and mask of each frame strictly between the keyframes."""
         first, second = span.start, span.end
-        indexes = range(min(first.index, second.index) + 1, max(first.index, second.index))
+        indexes = span.inner_indexes
         if not indexes:
             return
         middle_index = indexes[len(indexes) // 2]
@@ -68,12 +68,13 @@ class Interpolator:
         scale = min(math.sqrt(FLOW_PIXEL_COUNT / math.prod(window.size)), 2)
         width, height = (max(round(side * scale), MIN_FLOW_SIDE) for side in window.size)
         luma = self._crop_luma(index, window, (width, height))
-        warped = [
+        forward, backward = (
             self._warp(keyframe, place_window(keyframe.box.center, size, frame_size), luma)
             for keyframe in (first, second)
-        ]
+        )
         tolerance = MARGIN * math.hypot(*frame_size) * scale
-        return SoftMask(window, np.maximum(*warped)), _measure_disagreement(*warped, tolerance)
+        disagreement = _measure_disagreement(forward, backward, tolerance)
+        return SoftMask(window, np.maximum(forward, backward)), disagreement
 
     def _warp(self, keyframe: Detection, window: Box, luma: NDArray[np.uint8]) -> Floats:
         """Move the logits in `window` of the keyframe to where that content is in `luma`."""
@@ -92,4 +93,4 @@ def _measure_disagreement(first: Floats, second: Floats, tolerance: float) -> fl
         np.count_nonzero(mask & (cv2.dilate(other.view(np.uint8), kernel) == 0))
         for mask, other in (masks, masks[::-1])
     ]
-    return float(sum(missed_counts) / max(np.count_nonzero(masks[0] | masks[1]), 1))
+    return int(sum(missed_counts)) / max(int((masks[0] | masks[1]).sum()), 1)

@@ -7,8 +7,8 @@ import numpy as np
 from numpy.typing import NDArray
 
 from whozit.engine.outline import Outline
-from whozit.engine.tracking.geometry import Size
-from whozit.engine.tracking.soft_mask import SoftMask
+from whozit.engine.tracking.geometry import Box, Size
+from whozit.engine.tracking.soft_mask import BACKGROUND_LOGIT, SoftMask
 
 # Below 0, so that doubtful pixels (hair, blurred limbs) are hidden too.
 PAINT_LOGIT = -1.0
@@ -46,6 +46,13 @@ def trace_outline(mask: SoftMask, frame_size: Size) -> Outline:
         vertices = _smooth_polygon(contour[:, 0] + origin, SMOOTHING_RADIUS * diagonal)
         polygons.append((vertices / frame_size).astype(np.float32))
     return Outline(polygons)
+
+
+def remove_margin(outline: Outline, frame_size: Size) -> SoftMask:
+    """Return approximately the mask from which `trace_outline` made `outline`."""
+    is_outside = _dilate(~outline.rasterize(*frame_size), MARGIN * math.hypot(*frame_size))
+    logits = np.where(is_outside, BACKGROUND_LOGIT, -BACKGROUND_LOGIT).astype(np.float32)
+    return SoftMask(Box.cover_frame(frame_size), logits)
 
 
 def _drop_specks(pixels: NDArray[np.bool_]) -> NDArray[np.bool_]:

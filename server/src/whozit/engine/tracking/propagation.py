@@ -3,6 +3,8 @@
 from collections.abc import Callable, Iterator
 from itertools import chain
 
+from whozit.engine.errors import FailureCode, ProcessingError
+from whozit.engine.tracking.cuts import CutFinder
 from whozit.engine.tracking.detection import Detection, Detector
 from whozit.engine.tracking.following import Follower, Span
 from whozit.engine.tracking.memory_bank import MemoryBank
@@ -13,16 +15,23 @@ SEARCH_INTERVAL_SECONDS = 0.25
 NEARBY_SEARCH_SECONDS = 2.0
 MAX_CANDIDATES_PER_FRAME = 3
 MIN_IDENTITY_OVERLAP = 0.3
+MIN_COLOR_SIMILARITY = 0.7
 
 
 class Propagation:
     """One pass from the tapped frame to `stop`, the first or the last frame."""
 
     def __init__(
-        self, detector: Detector, follower: Follower, stop: int, on_frame: Callable[[int], None]
+        self,
+        detector: Detector,
+        follower: Follower,
+        cuts: CutFinder,
+        stop: int,
+        on_frame: Callable[[int], None],
     ) -> None:
         self._detector = detector
         self._follower = follower
+        self._cuts = cuts
         self._stop = stop
         self._direction = 1 if stop > detector.prompted.index else -1
         self._on_frame = on_frame
@@ -54,11 +63,26 @@ class Propagation:
                 candidate = self._find_candidate(index, excluded)
                 if candidate is None:
                     break
+                excluded.append(candidate.paint)
+                if not self._has_subject_colors(candidate):
+                    continue
+                self._check_same_shot(index)
                 if spans := self._trace_back(candidate, look_alikes):
                     return spans
                 look_alikes = [candidate, *look_alikes[: 2 * MAX_CANDIDATES_PER_FRAME]]
-                excluded.append(candidate.paint)
         return []
+
+    def _has_subject_colors(self, candidate: Detection) -> bool:
+        return any(
+            self._detector.compare_colors(candidate, reference) >= MIN_COLOR_SIMILARITY
+            for reference in (self._detector.prompted, self._last_confident)
+        )
+
+    def _check_same_shot(self, index: int) -> None:
+        """After a cut, nothing tells the subject from a look-alike, so neither is assumed."""
+        if self._cuts.clamp_to_shot(self._last.index, index) != index:
+            message = f"frame {index}, after a cut, shows the subject or a look-alike"
+            raise ProcessingError(FailureCode.LOST_TRACK, message)
 
     def _find_candidate(self, index: int, excluded: list[SoftMask]) -> Detection | None:
         absent_frame_count = abs(index - self._last.index)

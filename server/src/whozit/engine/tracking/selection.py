@@ -5,21 +5,18 @@ So the largest answers to several points inside the subject are averaged, and po
 that average prompt the model together, on the whole frame and on a close-up.
 """
 
-from dataclasses import dataclass
-
 import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from whozit.engine.outline import Outline
-from whozit.engine.tracking.geometry import Box, Size, crop_square, place_window, resize
+from whozit.engine.tracking.background import is_background
+from whozit.engine.tracking.geometry import Box, crop_square, place_window, resize
 from whozit.engine.tracking.interfaces import ANALYSIS_LONG_SIDE, Candidate, Extent
 from whozit.engine.tracking.model.network import Floats, PointLabel, Segmenter
 from whozit.engine.tracking.outlining import trace_outline
 from whozit.engine.tracking.soft_mask import BACKGROUND_LOGIT, SoftMask
 
 Point = tuple[int, int]
-Pixels = NDArray[np.bool_]
 
 JOINT_MASK_INDEX = 0
 LARGEST_CANDIDATE_INDEX = 1
@@ -30,13 +27,11 @@ MIN_SAMPLE_DEPTH = 0.35
 CLOSE_UP_SCALE = 2.2
 MIN_CLOSE_UP_SIDE = 200
 MAX_PART_GAP_PIXELS = 6
-PART_AREA_RANGE = (0.02, 0.7)
-
-
-@dataclass(frozen=True)
-class Selection:
-    whole: SoftMask
-    part: SoftMask | None
+MIN_SUBJECT_PIXEL_COUNT = 16
+MIN_PLAIN_OBJECT_SCORE = 0.9
+# Fractions of the whole subject.
+MIN_PART_AREA = 0.02
+MAX_PART_AREA = 0.7
 
 
 class _View:
@@ -49,8 +44,11 @@ class _View:
         self._features = segmenter.encode_image(crop_square(image, window, segmenter.input_size))
 
     def predict(self, points: list[Point], mask_index: int) -> Floats:
+        return self.expand(self.list_answers(points)[mask_index][1])
+
+    def expand(self, mask: SoftMask) -> Floats:
         """Return the logits of every pixel of the frame."""
-        return self.list_answers(points)[mask_index][1].resample(self._frame, self._frame.size)
+        return mask.resample(self._frame, self._frame.size)
 
     def list_answers(self, points: list[Point]) -> list[tuple[float, SoftMask]]:
         origin = (self._window.left, self._window.top)
@@ -68,36 +66,60 @@ class SubjectSelector:
     def list_candidates(self, image: NDArray[np.uint8], x: float, y: float) -> list[Candidate]:
         scale = min(ANALYSIS_LONG_SIDE / max(image.shape[:2]), 1)
         size = (max(round(image.shape[1] * scale), 1), max(round(image.shape[0] * scale), 1))
-        selection = self.select(resize(image, size), x, y)
-        if selection is None:
-            return []
-        masks = {Extent.WHOLE: selection.whole, Extent.PART: selection.part}
-        return [Candidate(extent, trace_outline(mask, size)) for extent, mask in masks.items() if mask]
+        masks = self.select(resize(image, size), x, y)
+        return [Candidate(extent, trace_outline(mask, size)) for extent, mask in masks.items()]
 
-    def select(self, image: NDArray[np.uint8], x: float, y: float) -> Selection | None:
-        """Return None when the tap hits nothing, or only background."""
+    def select(self, image: NDArray[np.uint8], x: float, y: float) -> dict[Extent, SoftMask]:
+        """Return the whole subject, then any part; nothing if the tap hits only background."""
         height, width = image.shape[:2]
         frame = Box.cover_frame((width, height))
         tap = (min(int(x * width), width - 1), min(int(y * height), height - 1))
         view = _View(self._segmenter, image, frame)
         answers = view.list_answers([tap])
-        logits = answers[LARGEST_CANDIDATE_INDEX][1].resample(frame, frame.size)
-        samples = _sample_points(_isolate_subject(logits, tap), tap)
-        sampled = [view.predict([point], LARGEST_CANDIDATE_INDEX) for point in samples]
-        estimate = _isolate_subject(np.mean([logits, *sampled], axis=0), tap)
+        largest = view.expand(answers[LARGEST_CANDIDATE_INDEX][1])
+        ranked = [
+            (score, _isolate_subject(view.expand(mask), tap))
+            for score, mask in sorted(answers, key=lambda answer: -answer[0])
+        ]
+        whole = self._complete_subject(image, view, largest, tap)
+        if whole is None:
+            # For a plain object on plain ground, the largest answer is the entire scene.
+            certain = (mask for score, mask in ranked if score >= MIN_PLAIN_OBJECT_SCORE)
+            whole = next(filter(_is_subject, certain), None)
+        if whole is None:
+            return {}
+        for _, mask in ranked:
+            if MIN_PART_AREA < mask.area / whole.area < MAX_PART_AREA:
+                return {Extent.WHOLE: whole, Extent.PART: mask}
+        return {Extent.WHOLE: whole}
+
+    def _complete_subject(
+        self, image: NDArray[np.uint8], view: _View, largest: Floats, tap: Point
+    ) -> SoftMask | None:
+        """Fill the gaps of the `largest` answer to the tap. Return None if it is no subject."""
+        first = _isolate_subject(largest, tap)
+        if is_background(first.logits > 0):
+            return None
+        sampled = [
+            view.predict([point], LARGEST_CANDIDATE_INDEX) for point in _sample_points(first, tap)
+        ]
+        estimate = _isolate_subject(np.mean([largest, *sampled], axis=0), tap)
         if estimate.box is None:
             return None
-
         points = [tap, *_sample_points(estimate, tap)]
         side = max(estimate.box.long_side * CLOSE_UP_SCALE, MIN_CLOSE_UP_SIDE)
-        close_up = _View(self._segmenter, image, place_window(estimate.box.center, side, frame.size))
+        close_up = _View(
+            self._segmenter, image, place_window(estimate.box.center, side, first.window.size)
+        )
         logits = np.maximum(
             view.predict(points, JOINT_MASK_INDEX), close_up.predict(points, JOINT_MASK_INDEX)
         )
         whole = _isolate_subject(logits, tap)
-        if whole.box is None:
-            return None
-        return Selection(whole, _choose_part(answers, whole, tap))
+        return whole if _is_subject(whole) else None
+
+
+def _is_subject(mask: SoftMask) -> bool:
+    return mask.area >= MIN_SUBJECT_PIXEL_COUNT and not is_background(mask.logits > 0)
 
 
 def _isolate_subject(logits: Floats, tap: Point) -> SoftMask:
@@ -127,14 +149,3 @@ def _sample_points(mask: SoftMask, tap: Point) -> list[Point]:
         points.append((x, y))
         distances = np.minimum(distances, np.hypot(columns - x, rows - y))
     return points
-
-
-def _choose_part(
-    answers: list[tuple[float, SoftMask]], whole: SoftMask, tap: Point
-) -> SoftMask | None:
-    """Return the best-scoring answer that is clearly smaller than `whole`."""
-    smallest, largest = PART_AREA_RANGE
-    for _, mask in sorted(answers, key=lambda answer: -answer[0]):
-        if smallest < mask.area / whole.area < largest:
-            return _isolate_subject(mask.resample(whole.window, whole.window.size), tap)
-    return None

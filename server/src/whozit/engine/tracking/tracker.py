@@ -4,20 +4,24 @@ from collections import deque
 from collections.abc import Callable, Iterator
 from concurrent.futures import Future, ThreadPoolExecutor
 
-from whozit.engine.errors import FailureCode, ProcessingError
 from whozit.engine.outline import Outline
 from whozit.engine.request import Target
 from whozit.engine.tracking.cuts import CutFinder
-from whozit.engine.tracking.detection import Detector
+from whozit.engine.tracking.detection import Detection, Detector
 from whozit.engine.tracking.following import Follower, Span
+from whozit.engine.tracking.geometry import Box
 from whozit.engine.tracking.interfaces import FrameSequence
 from whozit.engine.tracking.interpolation import Interpolator
 from whozit.engine.tracking.model.network import VideoSegmenter
 from whozit.engine.tracking.outlining import trace_outline
+from whozit.engine.tracking.prompting import resolve_target
 from whozit.engine.tracking.propagation import Propagation
+from whozit.engine.tracking.reliability import Evidence, check_reliability
 from whozit.engine.tracking.selection import SubjectSelector
 
-MAX_PENDING_SPAN_COUNT = 16
+MAX_PENDING_SPAN_COUNT = 8
+# A subject within this fraction of the frame's long side from an edge can be gone a frame later.
+EXIT_DISTANCE = 0.03
 
 
 class ModelTracker:
@@ -35,17 +39,11 @@ class ModelTracker:
         target: Target,
         on_progress: Callable[[float], None],
     ) -> list[Outline]:
-        selection = self._selector.select(frames.read_rgb(target_index), target.x, target.y)
-        if selection is None:
-            raise ProcessingError(FailureCode.NO_TARGET, "the tap hit nothing, or only background")
-        detector = Detector(self._segmenter, frames, target_index, selection.whole)
-        return self._outline_spans(detector, frames, _iterate_spans(detector, frames, on_progress))
-
-    def _outline_spans(
-        self, detector: Detector, frames: FrameSequence, spans: Iterator[Span]
-    ) -> list[Outline]:
-        """Fill each span on other threads while this one finds the next keyframes."""
+        subject = resolve_target(self._selector, frames.read_rgb(target_index), target)
+        detector = Detector(self._segmenter, frames, target_index, subject)
         interpolator = Interpolator(detector, frames)
+        cuts = CutFinder(frames)
+        evidence: dict[int, Evidence] = {}
         outlines: dict[int, Outline] = {}
         pending: deque[Future[dict[int, Outline]]] = deque()
 
@@ -53,27 +51,39 @@ class ModelTracker:
             masks = [*interpolator.iterate_masks(span), (span.end.index, span.end.paint)]
             return {index: trace_outline(mask, frames.size) for index, mask in masks}
 
-        with ThreadPoolExecutor(self._thread_count) as executor:
-            for span in spans:
+        # Other threads fill in each span while this one finds the next keyframes.
+        with ThreadPoolExecutor(self._thread_count, "interpolation") as executor:
+            for span in _iterate_spans(detector, frames, cuts, on_progress):
+                indexes = [*span.inner_indexes, span.end.index]
+                evidence.update(dict.fromkeys(indexes, _gather_evidence(span.end, frames, cuts)))
                 pending.append(executor.submit(outline_span, span))
                 if len(pending) > MAX_PENDING_SPAN_COUNT:
                     outlines.update(pending.popleft().result())
             for future in pending:
                 outlines.update(future.result())
+        check_reliability(evidence, frames.timestamps, target_index)
         return [outlines.get(index, Outline()) for index in range(len(frames.timestamps))]
 
 
 def _iterate_spans(
-    detector: Detector, frames: FrameSequence, on_progress: Callable[[float], None]
+    detector: Detector, frames: FrameSequence, cuts: CutFinder, on_progress: Callable[[float], None]
 ) -> Iterator[Span]:
     """Track forward from the tapped frame, then backward."""
     frame_count = len(frames.timestamps)
-    target_index = detector.prompted.index
+    visited_indexes = range(detector.prompted.index, detector.prompted.index + 1)
 
     def report_frame(index: int) -> None:
-        visited_count = index - target_index if index > target_index else frame_count - index
-        on_progress(visited_count / frame_count)
+        nonlocal visited_indexes
+        visited_indexes = range(min(visited_indexes.start, index), max(visited_indexes.stop, index))
+        on_progress(len(visited_indexes) / frame_count)
 
-    follower = Follower(detector, frames, CutFinder(frames))
+    follower = Follower(detector, frames, cuts)
     for stop in (frame_count - 1, 0):
-        yield from Propagation(detector, follower, stop, report_frame).iterate_spans()
+        yield from Propagation(detector, follower, cuts, stop, report_frame).iterate_spans()
+
+
+def _gather_evidence(detection: Detection, frames: FrameSequence, cuts: CutFinder) -> Evidence:
+    frame = Box.cover_frame(frames.size)
+    is_at_edge = min(detection.box.list_insets(frame)) <= EXIT_DISTANCE * frame.long_side
+    can_leave = is_at_edge or cuts.is_beside_cut(detection.index)
+    return Evidence(detection.mask.area, not detection.is_confident, can_leave)

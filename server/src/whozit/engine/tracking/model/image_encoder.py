@@ -38,7 +38,9 @@ def build_image_encoder(graph: GraphBuilder, grid_size: int) -> ir.Model:
             features = _apply_block(graph, features, f"{name}.blocks.{block_index}")
         stages.append(features)
 
-    laterals = [graph.get_affine(f"image_encoder.neck.convs.{3 - level}.conv") for level in range(4)]
+    laterals = [
+        graph.get_affine(f"image_encoder.neck.convs.{3 - level}.conv") for level in range(4)
+    ]
     coarse = graph.apply_convolution(stages[3], laterals[3])
     coarse = graph.add_node("Resize", coarse, None, np.array([1.0, 1, 2, 2]), mode="nearest")
     embedding = graph.add(graph.apply_convolution(stages[2], laterals[2]), coarse)

@@ -143,4 +143,6 @@ def _upscale(graph: GraphBuilder, value: ir.Value, index: int, channel_count: in
     """Apply a 2x2 transposed convolution as a matrix product: [..., inputs] -> [n, 4, channels]."""
     weight, bias = graph.get_affine(f"{DECODER}.output_upscaling.{index}")
     matrix = weight.transpose(2, 3, 1, 0).reshape(4 * channel_count, -1)
-    return graph.reshape(graph.apply_affine(value, (matrix, np.tile(bias, 4))), -1, 4, channel_count)
+    return graph.reshape(
+        graph.apply_affine(value, (matrix, np.tile(bias, 4))), -1, 4, channel_count
+    )

@@ -33,11 +33,15 @@ def build_memory_attention(graph: GraphBuilder, grid_size: int) -> ir.Model:
     for index in range(2):
         name = f"memory_attention.layers.{index}"
         normalized = graph.normalize(cells, f"{name}.norm1")
-        cells = graph.add(cells, _attend_to_frame(graph, f"{name}.self_attn", normalized, grid_size))
+        cells = graph.add(
+            cells, _attend_to_frame(graph, f"{name}.self_attn", normalized, grid_size)
+        )
 
         normalized = graph.normalize(cells, f"{name}.norm2")
         cross_name = f"{name}.cross_attn_image"
-        scores = _score_memories(graph, cross_name, normalized, global_keys, spatial_keys, grid_size)
+        scores = _score_memories(
+            graph, cross_name, normalized, global_keys, spatial_keys, grid_size
+        )
         # Attention weights sum to 1, so the 64-channel values can be projected afterwards.
         update = graph.add_node("MatMul", graph.add_node("Softmax", scores), values)
         cells = graph.add(cells, graph.apply_affine(update, _get_value_affine(graph, cross_name)))

@@ -61,7 +61,9 @@ def _encode_mask(graph: GraphBuilder, mask: ir.Value) -> ir.Value:
 def _fuse(graph: GraphBuilder, features: ir.Value, name: str, grid_size: int) -> ir.Value:
     """Apply one ConvNeXt block."""
     update = graph.apply_convolution(
-        graph.convert_to_map(features, grid_size), graph.get_affine(f"{name}.dwconv"), depthwise=True
+        graph.convert_to_map(features, grid_size),
+        graph.get_affine(f"{name}.dwconv"),
+        depthwise=True,
     )
     update = graph.normalize(graph.convert_to_tokens(update, 256), f"{name}.norm", 1e-6)
     update = graph.apply_bulk_affine(update, graph.get_affine(f"{name}.pwconv1"))

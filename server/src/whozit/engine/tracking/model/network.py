@@ -9,7 +9,7 @@ import onnxruntime
 from numpy.typing import NDArray
 
 from whozit.engine.settings import EngineSettings
-from whozit.engine.tracking.model.variants import Graph, Variant
+from whozit.engine.tracking.model.variants import FULL_VARIANT, Graph, Variant
 
 Floats = NDArray[np.float32]
 
@@ -120,5 +120,7 @@ def _open_session(
     options.intra_op_num_threads = settings.engine_threads
     # Spinning threads would take the cores from decoding and optical flow, which run alongside.
     options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+    # An arena would hold the full-size graphs' 400 MB for good, and they run once per job.
+    options.enable_cpu_mem_arena = variant != FULL_VARIANT
     path = variant.get_graph_path(settings.model_directory, graph)
     return onnxruntime.InferenceSession(path, options, providers=[settings.execution_provider])

@@ -21,7 +21,9 @@ def compute_sine_positions(grid_size: int, channel_count: int) -> Array:
 
 def compute_rotary_angles(axis_positions: Array, channel_count: int) -> Array:
     """Return [cells, channels / 2]: the rotation of each channel pair, by x and then by y."""
-    angles = list_cell_coordinates(axis_positions)[..., None] * _list_frequencies(channel_count // 4)
+    angles = list_cell_coordinates(axis_positions)[..., None] * _list_frequencies(
+        channel_count // 4
+    )
     return angles.reshape(-1, channel_count // 2)
 
 

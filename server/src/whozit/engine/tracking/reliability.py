@@ -1,0 +1,67 @@
+"""Decides whether a track is good enough to deliver."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from itertools import groupby
+
+from whozit.engine.errors import FailureCode, ProcessingError
+
+MIN_VISIBLE_FRACTION = 0.15
+MAX_DOUBTFUL_SECONDS = 1.0
+# A subject that is occluded or leaves shrinks first. One that vanishes at this fraction of its
+# recent area or more, away from the frame's edges, has been lost while still in view.
+MIN_VANISHING_AREA = 0.6
+RECENT_SECONDS = 1.0
+MAX_VANISHED_SECONDS = 0.2
+
+
+@dataclass(frozen=True)
+class Evidence:
+    """What is known of the subject in one frame. `can_leave` is true at an edge or at a cut."""
+
+    area: float
+    is_doubtful: bool
+    can_leave: bool
+
+
+def check_reliability(
+    evidence: Mapping[int, Evidence], timestamps: Sequence[float], target_index: int
+) -> None:
+    """Raise `lost_track` unless the track is reliable. `evidence` has the masked frames."""
+    visible_fraction = len(evidence) / len(timestamps)
+    if visible_fraction < MIN_VISIBLE_FRACTION:
+        raise _refuse(f"the subject is visible in only {visible_fraction:.0%} of the frames")
+
+    def classify_frame(index: int) -> str:
+        if index not in evidence:
+            return "absent"
+        is_doubtful = evidence[index].is_doubtful and not evidence[index].can_leave
+        return "doubtful" if is_doubtful else "tracked"
+
+    for state, group in groupby(range(len(timestamps)), classify_frame):
+        indexes = list(group)
+        start, end = timestamps[indexes[0]], timestamps[indexes[-1]]
+        if state == "doubtful" and end - start > MAX_DOUBTFUL_SECONDS:
+            raise _refuse(f"the mask is doubtful from {start:.2f} s to {end:.2f} s")
+        if state == "absent" and end - start > MAX_VANISHED_SECONDS:
+            last_index = indexes[0] - 1 if indexes[0] > target_index else indexes[-1] + 1
+            if _has_vanished(evidence, timestamps, last_index):
+                raise _refuse(
+                    f"the subject vanished in full view at {timestamps[last_index]:.2f} s"
+                )
+
+
+def _has_vanished(
+    evidence: Mapping[int, Evidence], timestamps: Sequence[float], last_index: int
+) -> bool:
+    recent_area = max(
+        item.area
+        for index, item in evidence.items()
+        if abs(timestamps[index] - timestamps[last_index]) <= RECENT_SECONDS
+    )
+    last = evidence[last_index]
+    return not last.can_leave and last.area >= MIN_VANISHING_AREA * recent_area
+
+
+def _refuse(reason: str) -> ProcessingError:
+    return ProcessingError(FailureCode.LOST_TRACK, reason)
