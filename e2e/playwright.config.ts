@@ -36,7 +36,7 @@ const apiServer = {
 
 const appServer = {
   ...processOptions,
-  command: `npm start --workspace @whozit/dev -- --port ${APP_PORT} --no-dev --minify`,
+  command: `npm start --workspace @whozit/dev -- --port ${APP_PORT}`,
   env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   url: `${APP_URL}/status`,
 };
