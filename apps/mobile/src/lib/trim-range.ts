@@ -25,7 +25,6 @@ function roundTo(value: number, stepsPerUnit: number): number {
 
 /** Rounds to milliseconds, so that floating-point error never crosses a limit. */
 export function getDuration(range: TimeRange): number {
-  'worklet';
   return roundTo(range.end - range.start, 1000);
 }
 

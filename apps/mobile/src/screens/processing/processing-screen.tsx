@@ -59,7 +59,7 @@ export function ProcessingScreen({ project }: { project: Project }) {
           tone="warning"
           icon={WifiOff}
           title="Upload paused"
-          message={`${isOnline ? 'The connection dropped' : 'You’re offline'}. It will pick up where it stopped.`}
+          message={`${isOnline ? 'It was interrupted' : 'You’re offline'}. What’s already uploaded is kept.`}
         />
       )}
       {!isUploading && (

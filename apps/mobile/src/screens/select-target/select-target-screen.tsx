@@ -66,7 +66,7 @@ function TargetEditor({ source }: { source: SourceVideo }) {
     <Button
       label="Next"
       disabled={!isDraftComplete(draft)}
-      onPress={() => router.push('/create/options')}
+      onPress={() => router.navigate('/create/options')}
     />
   );
   return (

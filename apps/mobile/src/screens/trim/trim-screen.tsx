@@ -47,7 +47,7 @@ function TrimEditor({ source }: { source: SourceVideo }) {
     <Screen
       padded={false}
       header={<StepHeader title="Trim" />}
-      footer={<Button label="Next" onPress={() => router.push('/create/target')} />}
+      footer={<Button label="Next" onPress={() => router.navigate('/create/target')} />}
     >
       <View className="min-h-40 flex-1 bg-black">
         <VideoSurface player={playback.player} />
