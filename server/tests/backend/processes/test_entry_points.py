@@ -132,6 +132,30 @@ def test_dev_server_reports_an_unreachable_database_in_one_line(tmp_path):
     assert "hunter2" not in line
 
 
+def test_dev_server_without_a_checkpoint_announces_the_weight_free_tracker(database_url, tmp_path):
+    options = ["--host=127.0.0.1", f"--port={find_free_port()}", f"--data-directory={tmp_path}"]
+    environment = {
+        "DATABASE_URL": database_url,
+        "MODEL_DIRECTORY": str(tmp_path / "model"),
+        "MODEL_CHECKPOINT_PATH": str(tmp_path / "missing.pt"),
+    }
+
+    with subprocess.Popen(
+        [sys.executable, "-m", "dev", *options],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | environment,
+        stdout=subprocess.PIPE,
+        stderr=subprocess.PIPE,
+        text=True,
+    ) as process:
+        first_line = process.stdout.readline()
+        process.terminate()
+        _, notice = process.communicate(timeout=WAIT_TIMEOUT_SEC)
+
+    assert "engine: weight-free" in first_line
+    assert "MODEL IS UNAVAILABLE" in notice
+
+
 @pytest.fixture(scope="module")
 def dev_client(empty_database_url, tmp_path_factory):
     port = find_free_port()

@@ -105,3 +105,12 @@ def test_upload_resumes_after_an_api_restart(deployment, subscriber, tmp_path, w
     subscriber.send_chunk(project_id, content[offset:], offset, len(content))
 
     assert (offset, wait_for_outcome(project_id)) == (10, READY)
+
+
+def test_attempt_that_never_ends_is_stopped_at_the_time_limit(
+    deployment, start_job, wait_for_outcome
+):
+    with deployment.override_settings("worker", job_time_limit_sec=3):
+        project_id, _ = start_job("wait", "succeed")
+
+        assert wait_for_outcome(project_id) == READY

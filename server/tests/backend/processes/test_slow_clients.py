@@ -113,12 +113,8 @@ class TestWithShortTimeout:
     @pytest.fixture(scope="class", autouse=True)
     @classmethod
     def shorten_timeout(cls, deployment):
-        settings = deployment.settings
-        deployment.settings = settings.model_copy(update={"client_timeout_sec": 1})
-        deployment.restart_role("api")
-        yield
-        deployment.settings = settings
-        deployment.restart_role("api")
+        with deployment.override_settings("api", client_timeout_sec=1):
+            yield
 
     def test_stalled_upload_times_out(self, subscriber, send_and_stall):
         connection = send_and_stall(build_partial_upload(subscriber, subscriber.create_project()))

@@ -1,6 +1,7 @@
 """The API, workers and scheduler as real processes."""
 
 import socket
+from contextlib import contextmanager
 from functools import partial
 
 import httpx
@@ -68,6 +69,17 @@ class Deployment:
     def restart_role(self, role):
         kill_process(self.processes[role])
         self.start_roles(role)
+
+    @contextmanager
+    def override_settings(self, role, **changes):
+        settings = self.settings
+        self.settings = settings.model_copy(update=changes)
+        self.restart_role(role)
+        try:
+            yield
+        finally:
+            self.settings = settings
+            self.restart_role(role)
 
     def stop(self):
         for process in self.processes.values():
