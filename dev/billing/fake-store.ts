@@ -20,7 +20,7 @@ const PLANS = [
 ] as const;
 const TRIAL: Plan['trial'] = { duration: { count: 7, unit: 'day' }, allowance: 3 };
 
-type Outage = 'unreachable' | 'unsupported';
+type Outage = 'unreachable' | 'stalled' | 'unsupported';
 type FakeStoreState = EntitlementState | Outage;
 
 const STATE_CHOICES: Choice<FakeStoreState>[] = [
@@ -34,6 +34,7 @@ const STATE_CHOICES: Choice<FakeStoreState>[] = [
     detail: 'The store forgets the subscription; an account keeps its plan.',
   },
   { value: 'unreachable', label: 'Store unreachable' },
+  { value: 'stalled', label: 'Store never answers' },
   { value: 'unsupported', label: 'Not sold on this device' },
 ];
 
@@ -49,6 +50,7 @@ async function readData(): Promise<StoreData> {
 
 async function readDataIfReachable(): Promise<StoreData> {
   const data = await readData();
+  if (data.outage === 'stalled') await new Promise(() => undefined);
   if (data.outage)
     throw new BillingError('unavailable', { isPermanent: data.outage === 'unsupported' });
   return data;
@@ -75,7 +77,7 @@ async function saveSubscription(
 }
 
 export async function setFakeStoreState(state: FakeStoreState): Promise<void> {
-  if (state === 'unreachable' || state === 'unsupported')
+  if (state === 'unreachable' || state === 'stalled' || state === 'unsupported')
     await writeData({ ...(await readData()), outage: state });
   else if (state === 'none') await writeData({ subscription: null });
   else await saveSubscription(state);

@@ -14,8 +14,6 @@ import { HttpError, type RouteRequest, type Routes, type ServerState } from './r
 /** Runs before a route's handler. It can delay the request, or fail it by throwing. */
 type Interceptor = () => void | Promise<void>;
 
-export type InMemoryServer = ReturnType<typeof createInMemoryServer>;
-
 /** A stand-in for the API that answers the real client through an axios adapter. */
 export function createInMemoryServer(printLine: (line: string) => void = console.log) {
   const state: ServerState = {

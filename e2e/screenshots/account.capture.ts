@@ -52,6 +52,10 @@ test('Paywall', async ({ page, capture }) => {
   await clickButton(page, 'See plans');
   await capture('paywall-unreachable');
   await clickButton(page, 'Close');
+  await setStoreState(page, 'Store never answers');
+  await clickButton(page, 'See plans');
+  await capture('paywall-loading');
+  await clickButton(page, 'Close');
   await setStoreState(page, 'Not sold');
   await clickButton(page, 'See plans');
   await capture('paywall-not-sold');

@@ -29,5 +29,3 @@ export type ProjectStatus = Schemas['ProjectStatus'];
 export type ProjectStatusEvent = Schemas['ProjectStatusEvent'];
 export type Shape = Schemas['Shape'];
 export type SignInResponse = Schemas['SignInResponse'];
-export type User = Schemas['User'];
-export type PlanAllowance = Schemas['Plan'];

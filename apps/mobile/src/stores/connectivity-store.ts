@@ -58,5 +58,3 @@ export function createConnectivityStore({ api, network }: Pick<Services, 'api' |
     },
   }));
 }
-
-export type ConnectivityStore = ReturnType<typeof createConnectivityStore>;

@@ -95,6 +95,11 @@ test.each(['none', 'expired'])(
   },
 );
 
+test('nothing can be bought until the plans have loaded', async () => {
+  await openPaywall('stalled');
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+});
+
 test('an unreachable store can be retried', async () => {
   await openPaywall('unreachable');
   await setFakeStoreState('none');

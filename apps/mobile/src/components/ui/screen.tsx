@@ -1,7 +1,9 @@
 import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScrollView } from './form-scroll-view';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -37,14 +39,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header}
         {scrollable ? (
-          <ScrollView
-            className="flex-1"
-            contentContainerClassName={cx('grow', contentClasses)}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentClassName={cx('grow', contentClasses)}>{children}</FormScrollView>
         ) : (
           <View className={cx('flex-1', contentClasses)}>{children}</View>
         )}

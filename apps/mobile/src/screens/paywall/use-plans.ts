@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { BillingError, type Plan } from '@/services/billing/billing';
 import { useServices } from '@/stores/context';
 
-export type PlansState =
+type PlansState =
   { status: 'loaded'; plans: Plan[] } | { status: 'loading' | 'unreachable' | 'unsupported' };
 
 export function usePlans(): { plansState: PlansState; reloadPlans: () => void } {
