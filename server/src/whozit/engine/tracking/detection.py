@@ -9,7 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from whozit.engine.tracking.appearance import compute_color_histogram, measure_color_similarity
-from whozit.engine.tracking.geometry import Box, crop_square, place_window, resize
+from whozit.engine.tracking.geometry import Box, crop_square, place_window
 from whozit.engine.tracking.interfaces import FrameSequence
 from whozit.engine.tracking.memory_bank import MemoryBank
 from whozit.engine.tracking.model.network import (
@@ -82,8 +82,7 @@ class Detector:
         """Return `bank` with the detection added, unless the subject was probably absent."""
         if detection.object_score < CONFIDENT_OBJECT_SCORE:
             return bank
-        side = self._segmenter.input_size
-        probabilities = resize((1 + np.tanh(detection.mask.logits / 2)) / 2, (side, side))
+        probabilities = detection.mask.compute_probabilities(self._segmenter.input_size)
         memory = self._segmenter.encode_memory(
             detection.embedding, probabilities, detection.pointer
         )
@@ -102,16 +101,27 @@ class Detector:
     def search(
         self, index: int, bank: MemoryBank, excluded: Sequence[SoftMask]
     ) -> Detection | None:
-        """Look in the whole frame, with `excluded` grayed out, and confirm in a window."""
+        """Look in the whole frame, with `excluded` grayed out, then closer at what is found."""
         image = self._frames.read_rgb(index).copy()
         for mask in excluded:
             image[mask.resample(self._frame, self._frame.size) > -2] = NEUTRAL_GRAY
         features = self._encode(image, self._frame)
         prediction = self._predict(features, self._wide_memory, bank)
-        box = SoftMask(self._frame, prediction.logits[prediction.get_best_candidate_index()]).box
-        if box is None or prediction.object_score < MIN_OBJECT_SCORE:
+        found = _build_detection(index, self._frame, features, prediction)
+        if found is None:
             return None
-        return self._detect_in_image(index, image, self.fit_window(box), bank)
+        close_up = self._detect_in_image(index, image, self.fit_window(found.box), bank)
+        return close_up if close_up and close_up.is_confident else found
+
+    def recall(self, bank: MemoryBank) -> Detection | None:
+        """Look at the tapped frame with only `bank`, to see whom the track has ended on."""
+        anchors = bank.list_anchors()
+        if not anchors:
+            return None
+        index, window = self.prompted.index, self.prompted.mask.window
+        features = self._encode(self._frames.read_rgb(index), window)
+        prediction = self._segmenter.predict_from_memories(features, anchors, bank.list_recent())
+        return _build_detection(index, window, features, prediction)
 
     def compare_colors(self, first: Detection, second: Detection) -> float:
         histograms = [
@@ -156,27 +166,34 @@ class Detector:
     ) -> Detection | None:
         features = self._encode(image, window)
         prediction = self._predict(features, self._close_memory, bank)
-        best = prediction.get_best_candidate_index()
-        mask = SoftMask(window, prediction.logits[best].copy())
-        if mask.box is None or prediction.object_score < MIN_OBJECT_SCORE:
-            return None
-        if may_grow and self._is_cut_off(mask.box, window):
-            window = self.fit_window(mask.box, window.long_side * WINDOW_GROWTH)
+        detection = _build_detection(index, window, features, prediction)
+        if detection and may_grow and self._is_cut_off(detection.box, window):
+            window = self.fit_window(detection.box, window.long_side * WINDOW_GROWTH)
             return self._detect_in_image(index, image, window, bank, may_grow=False)
-        return Detection(
-            index,
-            mask.box,
-            mask,
-            SoftMask(window, _unite_candidates(prediction, best)),
-            float(prediction.scores[best]),
-            prediction.object_score,
-            features.embedding,
-            prediction.pointers[best],
-        )
+        return detection
 
     def _is_cut_off(self, box: Box, window: Box) -> bool:
         insets = zip(box.list_insets(window), window.list_insets(self._frame), strict=True)
         return any(inner < EDGE_TOLERANCE_PIXELS and outer > 0 for inner, outer in insets)
+
+
+def _build_detection(
+    index: int, window: Box, features: ImageFeatures, prediction: Prediction
+) -> Detection | None:
+    best = prediction.get_best_candidate_index()
+    mask = SoftMask(window, prediction.logits[best].copy())
+    if mask.box is None or prediction.object_score < MIN_OBJECT_SCORE:
+        return None
+    return Detection(
+        index=index,
+        box=mask.box,
+        mask=mask,
+        paint=SoftMask(window, _unite_candidates(prediction, best)),
+        mask_score=float(prediction.scores[best]),
+        object_score=prediction.object_score,
+        embedding=features.embedding,
+        pointer=prediction.pointers[best],
+    )
 
 
 def _unite_candidates(prediction: Prediction, best: int) -> Floats:

@@ -38,14 +38,6 @@ class Box:
     def slices(self) -> tuple[slice, slice]:
         return slice(self.top, self.bottom), slice(self.left, self.right)
 
-    def unite(self, other: "Box") -> "Box":
-        return Box(
-            min(self.left, other.left),
-            min(self.top, other.top),
-            max(self.right, other.right),
-            max(self.bottom, other.bottom),
-        )
-
     def expand(self, margin: int, frame_size: Size) -> "Box":
         """Add `margin` on every side, without leaving the frame."""
         return Box(
@@ -54,11 +46,6 @@ class Box:
             min(self.right + margin, frame_size[0]),
             min(self.bottom + margin, frame_size[1]),
         )
-
-    def measure_gap(self, other: "Box") -> int:
-        """Return the distance between the boxes, or 0 when they overlap."""
-        horizontal = max(self.left - other.right, other.left - self.right)
-        return max(horizontal, self.top - other.bottom, other.top - self.bottom, 0)
 
     def list_insets(self, outer: "Box") -> list[int]:
         """Return the distances to the left, top, right and bottom edges of `outer`."""

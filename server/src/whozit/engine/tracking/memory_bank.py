@@ -17,6 +17,11 @@ class MemoryBank:
     def add(self, memory: Memory, quality: float) -> "MemoryBank":
         return MemoryBank(((memory, quality), *self.entries)[:CAPACITY])
 
+    def keep_best_views(self) -> "MemoryBank":
+        """Drop the slivers of a disappearing subject, which would not match it on its return."""
+        ranked = sorted(self.entries, key=lambda entry: -entry[1])
+        return MemoryBank(tuple(entry for entry in ranked if entry[1] >= ranked[0][1] / 2))
+
     def list_recent(self) -> list[Memory]:
         return [memory for memory, _ in self.entries]
 

@@ -15,7 +15,10 @@ SEARCH_INTERVAL_SECONDS = 0.25
 NEARBY_SEARCH_SECONDS = 2.0
 MAX_CANDIDATES_PER_FRAME = 3
 MIN_IDENTITY_OVERLAP = 0.3
+# Below the first color similarity a candidate is someone else. From the second it is accepted even
+# if the model doubts it, as the model does when the subject returns far from where it left.
 MIN_COLOR_SIMILARITY = 0.7
+CERTAIN_COLOR_SIMILARITY = 0.93
 
 
 class Propagation:
@@ -35,17 +38,17 @@ class Propagation:
         self._stop = stop
         self._direction = 1 if stop > detector.prompted.index else -1
         self._on_frame = on_frame
-        self._bank = MemoryBank()
+        self.bank = MemoryBank()
         self._last = self._last_confident = detector.prompted
 
     def iterate_spans(self) -> Iterator[Span]:
         """Yield every span in which the subject is visible. A later span overrides earlier ones."""
-        returns = [Span(self._last, self._last, self._bank)]
+        returns = [Span(self._last, self._last, self.bank)]
         while returns:
             yield from returns[1:]
             found = returns[0]
             for span in chain([found], self._follower.follow(found.end, self._stop, found.bank)):
-                self._last, self._bank = span.end, span.bank
+                self._last, self.bank = span.end, span.bank
                 if span.end.is_confident:
                     self._last_confident = span.end
                 self._on_frame(span.end.index)
@@ -54,6 +57,7 @@ class Propagation:
 
     def _search(self) -> list[Span]:
         """Return the frame where the subject is recognized, then the spans back to its return."""
+        self.bank = self.bank.keep_best_views()
         look_alikes: list[Detection] = []
         step = self._follower.count_frames(SEARCH_INTERVAL_SECONDS) * self._direction
         for index in reversed(range(self._stop, self._last.index, -step)):
@@ -64,7 +68,7 @@ class Propagation:
                 if candidate is None:
                     break
                 excluded.append(candidate.paint)
-                if not self._has_subject_colors(candidate):
+                if self._compare_colors(candidate) < MIN_COLOR_SIMILARITY:
                     continue
                 self._check_same_shot(index)
                 if spans := self._trace_back(candidate, look_alikes):
@@ -72,9 +76,9 @@ class Propagation:
                 look_alikes = [candidate, *look_alikes[: 2 * MAX_CANDIDATES_PER_FRAME]]
         return []
 
-    def _has_subject_colors(self, candidate: Detection) -> bool:
-        return any(
-            self._detector.compare_colors(candidate, reference) >= MIN_COLOR_SIMILARITY
+    def _compare_colors(self, candidate: Detection) -> float:
+        return max(
+            self._detector.compare_colors(candidate, reference)
             for reference in (self._detector.prompted, self._last_confident)
         )
 
@@ -89,11 +93,15 @@ class Propagation:
         if not excluded and absent_frame_count < self._follower.count_frames(NEARBY_SEARCH_SECONDS):
             min_side = self._last_confident.mask.window.long_side
             window = self._detector.fit_window(self._last.box, min_side)
-            nearby = self._detector.detect(index, window, self._bank)
+            nearby = self._detector.detect(index, window, self.bank)
             if nearby and nearby.is_confident:
                 return nearby
-        anywhere = self._detector.search(index, self._bank, excluded)
-        return anywhere if anywhere and anywhere.is_confident else None
+        anywhere = self._detector.search(index, self.bank, excluded)
+        if anywhere and (
+            anywhere.is_confident or self._compare_colors(anywhere) >= CERTAIN_COLOR_SIMILARITY
+        ):
+            return anywhere
+        return None
 
     def _trace_back(self, candidate: Detection, look_alikes: list[Detection]) -> list[Span]:
         """Follow `candidate` back in time. Return nothing if that shows it to be someone else.
@@ -101,7 +109,7 @@ class Propagation:
         It is someone else if it leads to a known look-alike, or if it was already in view,
         elsewhere, when the subject was last seen.
         """
-        spans = [Span(candidate, candidate, self._detector.memorize(candidate, self._bank))]
+        spans = [Span(candidate, candidate, self._detector.memorize(candidate, self.bank))]
         for known in [*look_alikes, self._last_confident]:
             spans += self._follower.follow(spans[-1].end, known.index, spans[-1].bank)
             earliest = spans[-1].end

@@ -4,7 +4,12 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from itertools import groupby
 
+import numpy as np
+
 from whozit.engine.errors import FailureCode, ProcessingError
+from whozit.engine.request import Target
+from whozit.engine.tracking.detection import Detection
+from whozit.engine.tracking.geometry import Size, place_window
 
 MIN_VISIBLE_FRACTION = 0.15
 MAX_DOUBTFUL_SECONDS = 1.0
@@ -13,6 +18,9 @@ MAX_DOUBTFUL_SECONDS = 1.0
 MIN_VANISHING_AREA = 0.6
 RECENT_SECONDS = 1.0
 MAX_VANISHED_SECONDS = 0.2
+MIN_RECALL_OBJECT_SCORE = 3.0
+MIN_RECALL_TAP_LOGIT = -2.0
+TAP_REGION_PIXELS = 9
 
 
 @dataclass(frozen=True)
@@ -49,6 +57,19 @@ def check_reliability(
                 raise _refuse(
                     f"the subject vanished in full view at {timestamps[last_index]:.2f} s"
                 )
+
+
+def check_identity(
+    prompted: Detection, recalled: Detection | None, target: Target, frame_size: Size
+) -> None:
+    """Raise `lost_track` if the subject that a pass ended on is clearly not at the tap."""
+    if recalled is None or recalled.object_score < MIN_RECALL_OBJECT_SCORE:
+        return
+    tap = np.multiply((target.x, target.y), frame_size)
+    region = place_window(tap, TAP_REGION_PIXELS, frame_size)
+    was_selected = prompted.mask.resample(region, region.size).min() > 0
+    if was_selected and recalled.mask.resample(region, region.size).max() < MIN_RECALL_TAP_LOGIT:
+        raise _refuse("the mask has moved to a subject that was not tapped")
 
 
 def _has_vanished(

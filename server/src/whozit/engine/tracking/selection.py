@@ -2,7 +2,8 @@
 
 The model's best-scoring answer to one point is a shirt or a head, and its largest answer has gaps.
 So the largest answers to several points inside the subject are averaged, and points spread over
-that average prompt the model together, on the whole frame and on a close-up.
+that average prompt the model together, on the whole frame and on a close-up. The union of the
+three is the subject.
 """
 
 import cv2
@@ -103,7 +104,8 @@ class SubjectSelector:
         sampled = [
             view.predict([point], LARGEST_CANDIDATE_INDEX) for point in _sample_points(first, tap)
         ]
-        estimate = _isolate_subject(np.mean([largest, *sampled], axis=0), tap)
+        average = np.mean([largest, *sampled], axis=0)
+        estimate = _isolate_subject(average, tap)
         if estimate.box is None:
             return None
         points = [tap, *_sample_points(estimate, tap)]
@@ -111,10 +113,8 @@ class SubjectSelector:
         close_up = _View(
             self._segmenter, image, place_window(estimate.box.center, side, first.window.size)
         )
-        logits = np.maximum(
-            view.predict(points, JOINT_MASK_INDEX), close_up.predict(points, JOINT_MASK_INDEX)
-        )
-        whole = _isolate_subject(logits, tap)
+        joint = [each.predict(points, JOINT_MASK_INDEX) for each in (view, close_up)]
+        whole = _isolate_subject(np.max([average, *joint], axis=0), tap)
         return whole if _is_subject(whole) else None
 
 

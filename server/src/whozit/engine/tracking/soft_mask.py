@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from whozit.engine.tracking.geometry import Box, Size
+from whozit.engine.tracking.geometry import Box, Size, resize
 from whozit.engine.tracking.model.network import Floats
 
 BACKGROUND_LOGIT = -10.0
@@ -51,6 +51,10 @@ class SoftMask:
         flags = cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP
         logits = cv2.warpAffine(padded, matrix, size, flags=flags, borderValue=(BACKGROUND_LOGIT,))
         return np.asarray(logits, np.float32)
+
+    def compute_probabilities(self, side: int) -> Floats:
+        """Return the sigmoid of the logits, on a `side` x `side` grid over the window."""
+        return resize((1 + np.tanh(self.logits / 2)) / 2, (side, side))
 
     def translate(self, shift: NDArray[np.float64]) -> "SoftMask":
         x, y = np.rint(shift).astype(int).tolist()

@@ -16,7 +16,7 @@ from whozit.engine.tracking.model.network import VideoSegmenter
 from whozit.engine.tracking.outlining import trace_outline
 from whozit.engine.tracking.prompting import resolve_target
 from whozit.engine.tracking.propagation import Propagation
-from whozit.engine.tracking.reliability import Evidence, check_reliability
+from whozit.engine.tracking.reliability import Evidence, check_identity, check_reliability
 from whozit.engine.tracking.selection import SubjectSelector
 
 MAX_PENDING_SPAN_COUNT = 8
@@ -53,7 +53,7 @@ class ModelTracker:
 
         # Other threads fill in each span while this one finds the next keyframes.
         with ThreadPoolExecutor(self._thread_count, "interpolation") as executor:
-            for span in _iterate_spans(detector, frames, cuts, on_progress):
+            for span in _iterate_spans(detector, frames, cuts, target, on_progress):
                 indexes = [*span.inner_indexes, span.end.index]
                 evidence.update(dict.fromkeys(indexes, _gather_evidence(span.end, frames, cuts)))
                 pending.append(executor.submit(outline_span, span))
@@ -66,7 +66,11 @@ class ModelTracker:
 
 
 def _iterate_spans(
-    detector: Detector, frames: FrameSequence, cuts: CutFinder, on_progress: Callable[[float], None]
+    detector: Detector,
+    frames: FrameSequence,
+    cuts: CutFinder,
+    target: Target,
+    on_progress: Callable[[float], None],
 ) -> Iterator[Span]:
     """Track forward from the tapped frame, then backward."""
     frame_count = len(frames.timestamps)
@@ -74,12 +78,16 @@ def _iterate_spans(
 
     def report_frame(index: int) -> None:
         nonlocal visited_indexes
-        visited_indexes = range(min(visited_indexes.start, index), max(visited_indexes.stop, index))
+        visited_indexes = range(
+            min(visited_indexes.start, index), max(visited_indexes.stop, index + 1)
+        )
         on_progress(len(visited_indexes) / frame_count)
 
     follower = Follower(detector, frames, cuts)
     for stop in (frame_count - 1, 0):
-        yield from Propagation(detector, follower, cuts, stop, report_frame).iterate_spans()
+        propagation = Propagation(detector, follower, cuts, stop, report_frame)
+        yield from propagation.iterate_spans()
+        check_identity(detector.prompted, detector.recall(propagation.bank), target, frames.size)
 
 
 def _gather_evidence(detection: Detection, frames: FrameSequence, cuts: CutFinder) -> Evidence:

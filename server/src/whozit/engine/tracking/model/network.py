@@ -99,10 +99,14 @@ class VideoSegmenter(Segmenter):
         return Memory(tokens, pointer)
 
     def predict_from_memories(
-        self, features: ImageFeatures, prompted: Sequence[Memory], recent: Sequence[Memory]
+        self,
+        features: ImageFeatures,
+        prompted: Sequence[Memory],
+        recent: Sequence[Memory],
+        recent_count: int = RECENT_MEMORY_COUNT,
     ) -> Prediction:
-        """`recent` starts with the latest memory; the older ones contribute only their pointer."""
-        latest = recent[:RECENT_MEMORY_COUNT]
+        """`recent` starts with the latest memory; those after `recent_count` add only a pointer."""
+        latest = recent[:recent_count]
         inputs = {
             "embedding": features.embedding,
             "memories": np.stack([memory.tokens for memory in (*prompted, *latest)]),
