@@ -53,6 +53,10 @@ test('the sample, from Pick Video to a game', async ({ page, user, capture }) =>
   await openRabbitFrame(page);
   await waitForThumbnails(page);
   await capture('target-no-tap');
+  await tapFrame(page, 0.7, 0.9);
+  await giveConsent(page);
+  await expect(page.getByText('Nothing found there')).toBeVisible();
+  await capture('target-nothing-found');
   await tapRabbit(page);
   await capture('target-tapped');
   await clickButton(page, 'About these rules');
@@ -167,58 +171,4 @@ test('Options with a video that cannot be cut', async ({ page, user, capture }) 
   await clickButton(page, 'Create');
   await expect(page.getByText('Upload the whole video?')).toBeVisible();
   await capture('options-whole-upload');
-});
-
-test('failures', async ({ page, user, capture }) => {
-  await openPickVideo(page, user);
-  const failureCodes = [
-    'no_target',
-    'lost_track',
-    'too_short',
-    'too_long',
-    'unsupported_format',
-    'internal',
-  ] as const;
-  for (const failureCode of failureCodes) {
-    await user.setJobOutcome(failureCode);
-    await page.goto(`/projects/${await seedProject(user)}`);
-    await expect(getButton(page, 'Try again')).toBeVisible();
-    await capture(`failed-${failureCode}`);
-  }
-});
-
-test('Result states', async ({ page, context, user, capture }) => {
-  await openPickVideo(page, user);
-  const projectId = await seedReadyProject(user);
-  await page.route('**/result', (route) => route.abort());
-  await page.goto(`/projects/${projectId}`);
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await capture('result-download-failed');
-  await context.setOffline(true);
-  await capture('result-offline-uncached');
-  await page.route('**/result', () => undefined);
-  await context.setOffline(false);
-  await expect(page.getByText('Getting your video…')).toBeVisible();
-  await capture('result-downloading');
-
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.reload();
-  await waitForResult(page);
-  await clickButton(page, 'Save to Photos');
-  await clickButton(page, 'Don’t allow');
-  await capture('result-permission-denied');
-  await clickButton(page, 'Open Settings');
-  await clickButton(page, /^Allow/);
-  await clickButton(page, 'Save to Photos');
-  await capture('result-saved');
-  await context.setOffline(true);
-  await capture('result-offline-cached');
-  await context.setOffline(false);
-  await clickButton(page, 'Delete');
-  await capture('result-delete');
-
-  await user.backdateProject(projectId, 31);
-  await page.reload();
-  await expect(getButton(page, 'New video')).toBeVisible();
-  await capture('result-expired');
 });

@@ -35,7 +35,8 @@ export function ResultPlayer({ uri, durationSeconds, parts, onDownloadAgain }: R
         </View>
         <View className="absolute bottom-2.5 self-center rounded-full bg-black/70 px-2.5 py-1">
           <Text variant="micro" style={{ fontVariant: ['tabular-nums'] }}>
-            {formatTimecode(playback.positionSeconds)} / {formatTimecode(durationSeconds)}
+            {formatTimecode(Math.floor(playback.positionSeconds))} /{' '}
+            {formatTimecode(durationSeconds)}
           </Text>
         </View>
       </View>
