@@ -71,6 +71,7 @@ export function CreateFooter({ draft, validateOptions }: CreateFooterProps) {
   const notice = blockingNotice ?? getRefusalNotice(refusal);
   return (
     <>
+      <View className="-mx-screen -mt-2 h-px bg-outline/60" />
       <OfflineBanner message="Reconnect to create this video." />
       {isOnline && !isSubmitting && notice && <Banner {...notice} />}
       <View className="flex-row flex-wrap justify-between gap-x-4">

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useRef, useState } from 'react';
-import { ScrollView, View, type LayoutChangeEvent, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { StepHeader } from '@/components/create/step-header';
@@ -30,9 +30,7 @@ function OptionsForm({
 }: { draft: CompleteDraft } & Pick<OptionProps, 'onChange'>) {
   const { options } = draft;
   const isGame = options.mode === 'game';
-  const scrollRef = useRef<ScrollView>(null);
   const questionInputRef = useRef<TextInput>(null);
-  const questionBottomRef = useRef(0);
   const [isQuestionRequired, setIsQuestionRequired] = useState(false);
 
   function validateOptions(): boolean {
@@ -42,46 +40,25 @@ function OptionsForm({
     return false;
   }
 
-  // The keyboard shrinks the scroll view, which can hide the field that opened it.
-  function revealFocusedQuestion({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (!questionInputRef.current?.isFocused()) return;
-    scrollRef.current?.scrollTo({ y: Math.max(questionBottomRef.current - layout.height + 8, 0) });
-  }
-
-  function measureQuestion({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    questionBottomRef.current = layout.y + layout.height;
-  }
-
   return (
     <Screen
-      scrollable={false}
-      padded={false}
       header={<StepHeader title="Options" />}
       footer={<CreateFooter draft={draft} validateOptions={validateOptions} />}
+      contentClassName="gap-4"
     >
-      <ScrollView
-        ref={scrollRef}
-        className="border-b border-outline/60"
-        contentContainerClassName="gap-4 px-screen pb-4 pt-1"
-        keyboardShouldPersistTaps="handled"
-        onLayout={revealFocusedQuestion}
-      >
-        <OutputPreview draft={draft} />
-        <ModePicker options={options} onChange={onChange} />
-        {isGame && (
-          <View onLayout={measureQuestion}>
-            <QuestionField
-              options={options}
-              onChange={onChange}
-              isRequired={isQuestionRequired}
-              inputRef={questionInputRef}
-            />
-          </View>
-        )}
-        <ShapePicker options={options} onChange={onChange} />
-        <MaskColorPicker options={options} onChange={onChange} />
-        {isGame && <GameSettings options={options} onChange={onChange} />}
-      </ScrollView>
+      <OutputPreview draft={draft} />
+      <ModePicker options={options} onChange={onChange} />
+      {isGame && (
+        <QuestionField
+          options={options}
+          onChange={onChange}
+          isRequired={isQuestionRequired}
+          inputRef={questionInputRef}
+        />
+      )}
+      <ShapePicker options={options} onChange={onChange} />
+      <MaskColorPicker options={options} onChange={onChange} />
+      {isGame && <GameSettings options={options} onChange={onChange} />}
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function QuestionField({ options, onChange, isRequired, inputRef }: Quest
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          className="-mx-screen -mb-1.5"
+          className="-mx-screen -mb-1.5 grow-0"
           contentContainerClassName="gap-2 px-screen"
         >
           {SUGGESTIONS.map((question) => (
