@@ -29,15 +29,15 @@ test('Account and Home in each subscription state', async ({ page, capture }) =>
 });
 
 test('Account actions', async ({ page, capture }) => {
+  await page.context().setOffline(true);
+  await capture('account-offline');
+  await page.context().setOffline(false);
   await clickButton(page, 'How videos are kept');
   await capture('account-retention');
   await clickButton(page, 'Close');
   await clickButton(page, 'Sign out');
   await capture('account-sign-out');
   await clickButton(page, 'Cancel');
-  await page.context().setOffline(true);
-  await capture('account-offline');
-  await page.context().setOffline(false);
 
   await clickButton(page, 'Delete account');
   await capture('account-delete');

@@ -3,7 +3,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { setFakeStoreState } from '@dev/billing/fake-store';
 import { HttpError } from '@dev/in-memory-server/route';
 
-import { pressButton, renderSignedInApp, restartApp, setAirplaneMode } from '../support/render-app';
+import {
+  advanceTime,
+  pressButton,
+  renderSignedInApp,
+  restartApp,
+  setAirplaneMode,
+} from '../support/render-app';
 
 async function openPaywall(storeState = 'none') {
   await setFakeStoreState(storeState);
@@ -37,6 +43,18 @@ test('a purchase entitles the account to the selected plan and closes the Paywal
   await pressButton('Start free trial');
   expect(account.entitlement).toMatchObject({ state: 'trial', plan: 'yearly' });
   expect(screen).toHavePathname('/');
+});
+
+test('a purchase that ends after the Paywall was closed leaves the current screen open', async () => {
+  const { answerDialog } = await openPaywall();
+  let answer;
+  answerDialog.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  await pressButton('Start free trial');
+  await pressButton('Close');
+  await pressButton('New video');
+  answer('confirm');
+  await advanceTime();
+  expect(screen).toHavePathname('/create/pick');
 });
 
 test('the button is busy while the store works', async () => {

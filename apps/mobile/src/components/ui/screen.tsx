@@ -39,7 +39,12 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header}
         {scrollable ? (
-          <FormScrollView contentClassName={cx('grow', contentClasses)}>{children}</FormScrollView>
+          <FormScrollView
+            hasDivider={Boolean(footer)}
+            contentClassName={cx('grow', contentClasses)}
+          >
+            {children}
+          </FormScrollView>
         ) : (
           <View className={cx('flex-1', contentClasses)}>{children}</View>
         )}

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -24,7 +25,10 @@ import { describeBillingTerms } from './plan-text';
 /** Shows skeletons while `plans` is empty. */
 export function PlanOffer({ plans }: { plans: Plan[] }) {
   const isOnline = useIsOnline();
-  const { activeAction, notice, purchasePlan, restorePurchases } = useBillingActions(navigateBack);
+  const navigation = useNavigation();
+  // The user may have left while the store was working.
+  const closePaywall = () => navigation.isFocused() && navigateBack();
+  const { activeAction, notice, purchasePlan, restorePurchases } = useBillingActions(closePaywall);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
   const isTallScreen = useIsTallScreen();
