@@ -32,12 +32,15 @@ EDGE_TOLERANCE_PIXELS = 3
 MIN_OBJECT_SCORE = -3.0
 CONFIDENT_OBJECT_SCORE = 0.0
 CONFIDENT_MASK_SCORE = 0.5
+MIN_SEARCH_OBJECT_SCORE = -1.5
 # Another of the model's candidates is painted too if it is at most this many times larger.
-MAX_ALTERNATIVE_AREA = 1.6
-# The painted logits rise as the mask's score falls below this, typically behind an occluder.
-CERTAIN_MASK_SCORE = 0.9
-DOUBT_LOGIT_GAIN = 10.0
+MAX_ALTERNATIVE_AREA = 1.5
+# As the mask's score falls through this range, typically behind an occluder, the
+# painted logits rise near the mask and the painted region widens.
+DOUBT_SCORE_RANGE = (0.65, 0.9)
 MAX_DOUBT_LOGIT = 2.5
+DOUBT_REACH_CELLS = 7
+MAX_DOUBT_MARGIN_CELLS = 3
 NEUTRAL_GRAY = 128
 
 
@@ -108,14 +111,14 @@ class Detector:
         features = self._encode(image, self._frame)
         prediction = self._predict(features, self._wide_memory, bank)
         found = _build_detection(index, self._frame, features, prediction)
-        if found is None:
+        if found is None or found.object_score < MIN_SEARCH_OBJECT_SCORE:
             return None
         close_up = self._detect_in_image(index, image, self.fit_window(found.box), bank)
         return close_up if close_up and close_up.is_confident else found
 
     def recall(self, bank: MemoryBank) -> Detection | None:
-        """Look at the tapped frame with only `bank`, to see whom the track has ended on."""
-        anchors = bank.list_anchors()
+        """Look at the tapped frame with only `bank`, to see whom its memories describe."""
+        anchors = bank.list_anchors() or bank.list_recent()[:1]
         if not anchors:
             return None
         index, window = self.prompted.index, self.prompted.mask.window
@@ -201,8 +204,14 @@ def _unite_candidates(prediction: Prediction, best: int) -> Floats:
     best_pixels = prediction.logits[best] > 0
     areas = (prediction.logits[1:] > 0).sum(axis=(1, 2))
     united = prediction.logits[1:][areas <= MAX_ALTERNATIVE_AREA * best_pixels.sum()].max(axis=0)
-    doubt = DOUBT_LOGIT_GAIN * (CERTAIN_MASK_SCORE - prediction.scores[best])
-    united += np.clip(doubt, 0, MAX_DOUBT_LOGIT)
+    doubt = float(np.interp(prediction.scores[best], DOUBT_SCORE_RANGE, (1, 0)))
+    united[_dilate(prediction.logits[best], DOUBT_REACH_CELLS) > 0] += doubt * MAX_DOUBT_LOGIT
     _, labels = cv2.connectedComponents((united > PAINT_LOGIT).view(np.uint8))
     is_touching = np.isin(labels, [0, *np.unique(labels[best_pixels])])
-    return np.where(is_touching, united, np.float32(BACKGROUND_LOGIT))
+    united[~is_touching] = BACKGROUND_LOGIT
+    return _dilate(united, round(doubt * MAX_DOUBT_MARGIN_CELLS))
+
+
+def _dilate(logits: Floats, radius: int) -> Floats:
+    kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (2 * radius + 1,) * 2)
+    return np.asarray(cv2.dilate(logits, kernel), np.float32)

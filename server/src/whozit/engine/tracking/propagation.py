@@ -1,7 +1,7 @@
 """Tracks in one direction: follows the subject, and finds it again after it disappears."""
 
 from collections.abc import Callable, Iterator
-from itertools import chain
+from itertools import chain, takewhile
 
 from whozit.engine.errors import FailureCode, ProcessingError
 from whozit.engine.tracking.cuts import CutFinder
@@ -10,15 +10,14 @@ from whozit.engine.tracking.following import Follower, Span
 from whozit.engine.tracking.memory_bank import MemoryBank
 from whozit.engine.tracking.soft_mask import SoftMask
 
-SEARCH_INTERVAL_SECONDS = 0.25
+SEARCH_INTERVAL_SECONDS = 0.3
 # For this long, the place where the subject disappeared gets a close look of its own.
-NEARBY_SEARCH_SECONDS = 2.0
+NEARBY_SEARCH_SECONDS = 1.5
 MAX_CANDIDATES_PER_FRAME = 3
 MIN_IDENTITY_OVERLAP = 0.3
-# Below the first color similarity a candidate is someone else. From the second it is accepted even
-# if the model doubts it, as the model does when the subject returns far from where it left.
-MIN_COLOR_SIMILARITY = 0.7
-CERTAIN_COLOR_SIMILARITY = 0.93
+MIN_COLOR_SIMILARITY = 0.6
+# A candidate with a lower object score must also lead the model back to the tapped subject.
+CERTAIN_OBJECT_SCORE = 3.0
 
 
 class Propagation:
@@ -57,7 +56,6 @@ class Propagation:
 
     def _search(self) -> list[Span]:
         """Return the frame where the subject is recognized, then the spans back to its return."""
-        self.bank = self.bank.keep_best_views()
         look_alikes: list[Detection] = []
         step = self._follower.count_frames(SEARCH_INTERVAL_SECONDS) * self._direction
         for index in reversed(range(self._stop, self._last.index, -step)):
@@ -68,7 +66,7 @@ class Propagation:
                 if candidate is None:
                     break
                 excluded.append(candidate.paint)
-                if self._compare_colors(candidate) < MIN_COLOR_SIMILARITY:
+                if not self._resembles_subject(candidate):
                     continue
                 self._check_same_shot(index)
                 if spans := self._trace_back(candidate, look_alikes):
@@ -76,10 +74,18 @@ class Propagation:
                 look_alikes = [candidate, *look_alikes[: 2 * MAX_CANDIDATES_PER_FRAME]]
         return []
 
-    def _compare_colors(self, candidate: Detection) -> float:
-        return max(
+    def _resembles_subject(self, candidate: Detection) -> bool:
+        prompted = self._detector.prompted
+        color_similarity = max(
             self._detector.compare_colors(candidate, reference)
-            for reference in (self._detector.prompted, self._last_confident)
+            for reference in (prompted, self._last_confident)
+        )
+        if color_similarity < MIN_COLOR_SIMILARITY:
+            return False
+        if candidate.object_score >= CERTAIN_OBJECT_SCORE:
+            return True
+        return _is_same(
+            self._detector.recall(self._detector.memorize(candidate, MemoryBank())), prompted
         )
 
     def _check_same_shot(self, index: int) -> None:
@@ -89,19 +95,16 @@ class Propagation:
             raise ProcessingError(FailureCode.LOST_TRACK, message)
 
     def _find_candidate(self, index: int, excluded: list[SoftMask]) -> Detection | None:
+        """Return the most certain of several looks, as each misses returns that another finds."""
+        banks = [MemoryBank(), self.bank.keep_best_views()] if self.bank.entries else [self.bank]
+        candidates = [self._detector.search(index, bank, excluded) for bank in banks]
         absent_frame_count = abs(index - self._last.index)
         if not excluded and absent_frame_count < self._follower.count_frames(NEARBY_SEARCH_SECONDS):
             min_side = self._last_confident.mask.window.long_side
             window = self._detector.fit_window(self._last.box, min_side)
-            nearby = self._detector.detect(index, window, self.bank)
-            if nearby and nearby.is_confident:
-                return nearby
-        anywhere = self._detector.search(index, self.bank, excluded)
-        if anywhere and (
-            anywhere.is_confident or self._compare_colors(anywhere) >= CERTAIN_COLOR_SIMILARITY
-        ):
-            return anywhere
-        return None
+            candidates.append(self._detector.detect(index, window, self.bank))
+        confident = [candidate for candidate in candidates if candidate and candidate.is_confident]
+        return max(confident, key=lambda candidate: candidate.object_score, default=None)
 
     def _trace_back(self, candidate: Detection, look_alikes: list[Detection]) -> list[Span]:
         """Follow `candidate` back in time. Return nothing if that shows it to be someone else.
@@ -109,13 +112,27 @@ class Propagation:
         It is someone else if it leads to a known look-alike, or if it was already in view,
         elsewhere, when the subject was last seen.
         """
-        spans = [Span(candidate, candidate, self._detector.memorize(candidate, self.bank))]
+        spans = [
+            Span(
+                candidate,
+                candidate,
+                self._detector.memorize(candidate, self.bank.keep_best_views()),
+            )
+        ]
         for known in [*look_alikes, self._last_confident]:
             spans += self._follower.follow(spans[-1].end, known.index, spans[-1].bank)
             earliest = spans[-1].end
             if earliest.index != known.index:
                 break
-            is_same = earliest.mask.measure_overlap(known.mask) >= MIN_IDENTITY_OVERLAP
-            if is_same != (known is self._last_confident):
-                return []
+            if _is_same(earliest, known) != (known is self._last_confident):
+                # A doubtful keyframe may have slipped onto an occluder, which proves nothing.
+                confident = list(takewhile(lambda span: span.end.is_confident, spans))
+                return confident if len(confident) < len(spans) else []
         return spans
+
+
+def _is_same(detection: Detection | None, known: Detection) -> bool:
+    """Compare two detections in one frame."""
+    return (
+        detection is not None and detection.mask.measure_overlap(known.mask) >= MIN_IDENTITY_OVERLAP
+    )
