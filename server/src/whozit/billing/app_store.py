@@ -37,12 +37,18 @@ class AppStoreVerifier:
         )
 
     def verify_receipt(self, receipt: str) -> VerifiedTransaction:
-        return self._decode(lambda verifier: _decode_transaction(verifier, receipt))
+        return self._decode_in_any_environment(
+            lambda verifier: _decode_transaction(verifier, receipt)
+        )
 
     def verify_notification(self, signed_payload: str) -> VerifiedTransaction | None:
-        return self._decode(lambda verifier: _decode_notification(verifier, signed_payload))
+        return self._decode_in_any_environment(
+            lambda verifier: _decode_notification(verifier, signed_payload)
+        )
 
-    def _decode(self, decode_with: Callable[[SignedDataVerifier], Decoded]) -> Decoded:
+    def _decode_in_any_environment(
+        self, decode_with: Callable[[SignedDataVerifier], Decoded]
+    ) -> Decoded:
         try:
             try:
                 return decode_with(self._production)
@@ -64,12 +70,17 @@ def _decode_transaction(verifier: SignedDataVerifier, receipt: str) -> VerifiedT
         and payload.signedDate
     ):
         raise ApiError(ErrorCode.RECEIPT_INVALID, "The transaction is not a subscription period")
+    starts_at = _parse_timestamp(payload.purchaseDate)
+    if payload.environment is Environment.SANDBOX:
+        # The sandbox renews for free every few minutes. A period is identified by `starts_at`, so
+        # all renewals of a calendar month extend one period and share its allowance.
+        starts_at = datetime(starts_at.year, starts_at.month, 1, tzinfo=UTC)
     return VerifiedTransaction(
         subscription_id=f"apple:{payload.rawEnvironment}:{payload.originalTransactionId}",
         transaction_id=payload.transactionId,
         product_id=payload.productId,
         is_trial=payload.offerDiscountType is OfferDiscountType.FREE_TRIAL,
-        starts_at=_parse_timestamp(payload.purchaseDate),
+        starts_at=starts_at,
         ends_at=_parse_timestamp(payload.expiresDate),
         revoked_at=_parse_optional_timestamp(payload.revocationDate),
         signed_at=_parse_timestamp(payload.signedDate),

@@ -1,4 +1,4 @@
-"""What the server accepts as a store's word on a subscription."""
+"""Subscription data whose store signature has been verified."""
 
 from dataclasses import dataclass
 from datetime import datetime

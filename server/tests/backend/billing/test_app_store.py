@@ -1,6 +1,7 @@
 """The production verifier, on a generated certificate chain."""
 
 from dataclasses import replace
+from datetime import datetime
 
 import pytest
 
@@ -14,7 +15,7 @@ INVALID = (400, "receipt_invalid")
 
 @pytest.fixture
 def trust_signer(services, tmp_path):
-    def trust(signer):
+    def install_verifier(signer):
         root_path = tmp_path / "root.cer"
         root_path.write_bytes(signer.root.encode_certificate())
         store = AppStoreSettings(
@@ -23,7 +24,7 @@ def trust_signer(services, tmp_path):
         services.adapters = replace(services.adapters, receipt_verifier=AppStoreVerifier(store))
         return signer
 
-    return trust
+    return install_verifier
 
 
 @pytest.fixture
@@ -51,6 +52,24 @@ def test_signed_transaction_opens_a_period(store, send_receipt, environment):
 
     assert (entitlement["plan"], entitlement["state"]) == ("monthly", "active")
     assert entitlement["allowanceRemaining"] == 10
+
+
+@pytest.mark.parametrize(
+    ("renewal_date", "expected_used_count"), [("2024-01-15T12:05Z", 10), ("2024-02-01T00:05Z", 0)]
+)
+def test_sandbox_renewal_refills_the_allowance_only_in_a_new_month(
+    store, send_receipt, run_sql, renewal_date, expected_used_count
+):
+    def sign_sandbox_purchase(date):
+        milliseconds = int(datetime.fromisoformat(date).timestamp() * 1000)
+        return store.sign_transaction(environment="Sandbox", purchaseDate=milliseconds)
+
+    send_receipt(sign_sandbox_purchase("2024-01-15T12:00Z"))
+    run_sql("UPDATE billing_periods SET allowance_used = 10")
+
+    entitlement = send_receipt(sign_sandbox_purchase(renewal_date)).json()
+
+    assert (entitlement["state"], entitlement["allowanceUsed"]) == ("active", expected_used_count)
 
 
 def test_free_trial_offer_is_a_trial(store, send_receipt):
