@@ -77,13 +77,15 @@ def complete_attempt(context: JobContext, claimed: ProjectRow, output: Output) -
         )
         context.storage.move_file(output.video_path, result.storage_key)
         context.storage.move_file(output.thumbnail_path, result.thumbnail_key)
-        project.result = result
-        project.charged = True
         session.execute(
             update(BillingPeriodRow)
             .filter_by(id=project.billing_period_id)
             .values(allowance_used=BillingPeriodRow.allowance_used + 1)
         )
+        # No query may flush between these changes. On a second UPDATE of the row, PostgreSQL
+        # rechecks its foreign keys, which locks the user and deadlocks with account deletion.
+        project.result = result
+        project.charged = True
         lifecycle.set_status(session, project, ProjectStatus.READY, progress=1)
     lifecycle.purge_source(context.database, context.storage, claimed.id)
 

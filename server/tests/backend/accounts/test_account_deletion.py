@@ -1,5 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
+
+from sqlalchemy import text
+
 from dev.api_client import ApiUser
-from tests.backend.support.api import get_error
+from tests.backend.support.api import WAIT_TIMEOUT_SEC, get_error
 from tests.backend.support.processors import write_result
 from whozit.database import Base
 
@@ -53,3 +57,16 @@ def test_deletion_during_a_job_leaves_no_file_and_no_charge(
 
     assert list_media() == []
     assert run_sql("SELECT allowance_used FROM billing_periods") == [(0,)]
+
+
+def test_finishing_job_does_not_wait_for_the_user_lock(
+    services, subscriber, submit_project, run_job
+):
+    """Deletion locks the user and then the project, so waiting here would be a deadlock."""
+    project_id = submit_project()
+
+    with ThreadPoolExecutor(1) as executor, services.database.begin() as session:
+        session.execute(text("SELECT id FROM users FOR UPDATE"))
+        executor.submit(run_job, project_id).result(WAIT_TIMEOUT_SEC)
+
+    assert subscriber.get_project(project_id)["status"] == "ready"
