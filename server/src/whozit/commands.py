@@ -7,7 +7,7 @@ from typing import TypeVar
 
 import click
 from pydantic import ValidationError
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsError
 
 from whozit import config
 from whozit.api.server import serve_api
@@ -36,14 +36,21 @@ def migrate() -> None:
 @click.command()
 def serve() -> None:
     """Serve the HTTP API and live status."""
-    settings = _load_settings(config.ApiSettings)
+    _check_settings(
+        config.ApiSettings,
+        config.SmtpSettings,
+        config.AppleSettings,
+        config.GoogleSettings,
+        config.AppStoreSettings,
+    )
+    settings = config.ApiSettings()
     create_app = partial(
         create_production_app,
         settings,
-        _load_settings(config.SmtpSettings),
-        _load_settings(config.AppleSettings),
-        _load_settings(config.GoogleSettings),
-        _load_settings(config.AppStoreSettings),
+        config.SmtpSettings(),
+        config.AppleSettings(),
+        config.GoogleSettings(),
+        config.AppStoreSettings(),
         partial(load_selector, _require_model()),
     )
     configure_logging(settings.log_level)
@@ -74,15 +81,27 @@ def export_openapi(output_path: Path) -> None:
     output_path.write_text(json.dumps(create_routed_app().spec, indent=2, sort_keys=True) + "\n")
 
 
+def _check_settings(*settings_classes: type[BaseSettings]) -> None:
+    """Exit with one message that names every missing or invalid variable."""
+    problems = []
+    for settings_class in settings_classes:
+        try:
+            settings_class()
+        except ValidationError as error:
+            prefix = settings_class.model_config.get("env_prefix", "")
+            problems += [
+                f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()
+            ]
+        except SettingsError as error:
+            problems.append(f"{error}: expected JSON")
+    if problems:
+        heading = "Invalid configuration; docs/configuration.md describes each variable."
+        raise click.ClickException("\n  ".join([heading, *problems]))
+
+
 def _load_settings(settings_class: type[Settings]) -> Settings:
-    try:
-        return settings_class()
-    except ValidationError as error:
-        prefix = settings_class.model_config.get("env_prefix", "")
-        problems = [
-            f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()
-        ]
-        raise click.ClickException("Invalid configuration. " + "; ".join(problems)) from error
+    _check_settings(settings_class)
+    return settings_class()
 
 
 def _require_model() -> EngineSettings:

@@ -1,5 +1,6 @@
 """Settings from the environment. docs/configuration.md describes each variable."""
 
+import ssl
 from pathlib import Path
 from typing import Literal
 
@@ -93,3 +94,13 @@ class AppStoreSettings(EnvironmentSettings):
     app_id: PositiveInt
     root_certificate_file: FilePath
     online_checks: bool = True
+
+    @field_validator("root_certificate_file")
+    @classmethod
+    def check_certificate_format(cls, path: Path) -> Path:
+        """With a file in another format, the server would start and then refuse every receipt."""
+        try:
+            ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT).load_verify_locations(cadata=path.read_bytes())
+        except ssl.SSLError as error:
+            raise ValueError("expected a DER-encoded certificate") from error
+        return path

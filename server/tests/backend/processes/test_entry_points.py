@@ -1,6 +1,7 @@
 """The `whozit` command and the dev server, as an operator runs them."""
 
 import os
+import ssl
 import subprocess
 import sys
 from pathlib import Path
@@ -49,13 +50,28 @@ def production_environment(monkeypatch, database_url, tmp_path):
         monkeypatch.setenv(name, str(value))
 
 
-@pytest.mark.parametrize(
-    "name", ["SECRET_KEY", "DATABASE_URL", "SMTP_PASSWORD", "APPLE_KEY_ID", "GOOGLE_CLIENT_IDS"]
-)
-def test_serve_names_a_missing_variable(production_environment, name):
-    result = CliRunner().invoke(main, ["serve"], env={name: None})
+def test_serve_names_all_missing_variables_at_once(production_environment):
+    names = ["SECRET_KEY", "SMTP_PASSWORD", "APPLE_KEY_ID", "GOOGLE_CLIENT_IDS", "APP_STORE_APP_ID"]
 
-    assert (result.exit_code, name in result.stderr) == (1, True)
+    result = CliRunner().invoke(main, ["serve"], env=dict.fromkeys(names))
+
+    assert result.exit_code == 1
+    assert result.stderr.splitlines()[1:] == [f"  {name}: Field required" for name in names]
+
+
+def test_serve_names_plans_that_are_not_json(production_environment):
+    result = CliRunner().invoke(main, ["serve"], env={"PLANS": "monthly"})
+
+    assert (result.exit_code, '"plans"' in result.stderr) == (1, True)
+
+
+def test_serve_refuses_a_root_certificate_in_pem_format(production_environment, tmp_path):
+    path = tmp_path / "root.cer"
+    path.write_text(ssl.DER_cert_to_PEM_cert(path.read_bytes()))
+
+    result = CliRunner().invoke(main, ["serve"])
+
+    assert (result.exit_code, "APP_STORE_ROOT_CERTIFICATE_FILE" in result.stderr) == (1, True)
 
 
 def test_short_secret_key_is_refused_without_printing_it(production_environment):
@@ -189,14 +205,14 @@ def is_alive(process):
 
 @pytest.fixture
 def run_dev_job(dev_client, tmp_path):
-    def run(outcome):
+    def run_with_outcome(outcome):
         user = ApiUser(dev_client)
         user.verify_purchase()
         dev_client.put("/dev/outcome", json={"email": user.email, "outcome": outcome})
         project_id = user.submit_video(write_clip(tmp_path / "clip.mp4", 1, size=(160, 90)))
         return user, wait_for_status(user, project_id, "ready", "failed")
 
-    return run
+    return run_with_outcome
 
 
 def test_dev_processor_copies_the_source(run_dev_job, tmp_path):
