@@ -54,6 +54,7 @@ def test_output_format(source):
     with av.open(output) as container:
         video, audio = (stream.codec_context for stream in container.streams)
         assert (video.name, video.profile, video.pix_fmt) == ("h264", "High", "yuv420p")
+        assert video.level == 42
         assert (video.colorspace, video.color_primaries, video.color_trc) == (1, 1, 1)
         assert video.color_range == av.video.reformatter.ColorRange.MPEG
         assert audio.name == "aac"
@@ -74,7 +75,7 @@ def test_no_source_metadata_survives(source):
     assert b"Private title" not in output.read_bytes()
 
 
-@pytest.mark.parametrize("grain", [0, 12])
+@pytest.mark.parametrize("grain", [0, 4, 12])
 def test_pixels_outside_the_mask_keep_38_db(tmp_path, grain):
     generator = np.random.default_rng(0)
 

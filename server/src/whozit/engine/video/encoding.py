@@ -15,10 +15,13 @@ from whozit.engine.video.picture import Picture
 
 X264_OPTIONS = {
     "preset": "superfast",
+    # Covers 1080p60 and 62.5 Mbit/s. With a constant quantizer, x264's own choice ignores the bit
+    # rate and declares as little as 17.5 Mbit/s.
+    "level": "4.2",
     # A constant quantizer bounds the error on any footage, which CRF does not, and needs no
-    # lookahead. `stitchable` makes the parameter sets independent of the content, so that sections
-    # can be joined without re-encoding.
-    "x264-params": "qp=20:pbratio=1.15:bframes=1:b-adapt=0:scenecut=0:weightp=0:stitchable=1",
+    # lookahead. At 23, foliage falls below 38 dB PSNR. `stitchable` makes the parameter sets
+    # independent of the content, so that sections can be joined without re-encoding.
+    "x264-params": "qp=22:pbratio=1:bframes=1:b-adapt=0:scenecut=0:weightp=0:stitchable=1",
 }
 # With one consecutive B-frame, a frame is decoded at most this many frames before it is presented.
 REORDER_DEPTH = 1
