@@ -123,6 +123,31 @@ def test_bad_file_is_unsupported_and_leaves_nothing(tmp_path, write_file):
     assert set(threading.enumerate()) <= threads
 
 
+def write_dolby_vision_clip(path, profile):
+    """Replace the sample entry's `btrt` box by a `dvcC` box of the same size."""
+    content = write_clip(path, 0.2, size=SIZE, audio_tracks=[]).read_bytes()
+    start = content.rindex(b"btrt")
+    # Version 1.0; then the profile, level 4, and the flags for an RPU and a base layer.
+    box = struct.pack(">4sBBH8x", b"dvcC", 1, 0, profile << 9 | 4 << 3 | 0b101)
+    path.write_bytes(content[:start] + box + content[start + len(box) :])
+    return path
+
+
+def test_dolby_vision_profile_5_is_unsupported(tmp_path):
+    source = write_dolby_vision_clip(tmp_path / "source.mp4", profile=5)
+
+    with pytest.raises(ProcessingError, match="profile 5") as raised:
+        render(source, 0, 0.2)
+
+    assert raised.value.code == FailureCode.UNSUPPORTED_FORMAT
+
+
+def test_dolby_vision_with_a_compatible_base_layer_is_accepted(tmp_path):
+    source = write_dolby_vision_clip(tmp_path / "source.mp4", profile=9)
+
+    assert read_duration(render(source, 0, 0.2)) == pytest.approx(0.2)
+
+
 def test_source_over_30_minutes_is_too_long(tmp_path):
     source = write_clip(tmp_path / "source.mp4", 1900, size=SIZE, frame_rate=0.1, audio_tracks=[])
 
