@@ -15,7 +15,7 @@ WAIT_TIMEOUT_SEC = 120
 
 
 def create_database_url():
-    url = make_url(os.environ.get("TEST_DATABASE_URL") or DEFAULT_SERVER_URL)
+    url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_SERVER_URL)
     return url.set(database=f"whozit_test_{uuid4().hex}").render_as_string(hide_password=False)
 
 
@@ -32,12 +32,12 @@ def run_in_parallel(function, count):
     """Call `function` with each index at the same moment, and return the results."""
     barrier = threading.Barrier(count)
 
-    def run(index):
+    def call_after_barrier(index):
         barrier.wait()
         return function(index)
 
     with ThreadPoolExecutor(count) as executor:
-        return list(executor.map(run, range(count)))
+        return list(executor.map(call_after_barrier, range(count)))
 
 
 def wait_until(predicate):
