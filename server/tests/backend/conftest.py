@@ -62,12 +62,12 @@ def client(services):
 def run_sql(services):
     """Execute a statement, and return its rows if it has any."""
 
-    def execute(statement, **parameters):
+    def execute_statement(statement, **parameters):
         with services.database.begin() as session:
             result = session.execute(text(statement), parameters)
             return result.all() if result.returns_rows else None
 
-    return execute
+    return execute_statement
 
 
 @pytest.fixture
@@ -98,10 +98,10 @@ def source_path(tmp_path):
 
 @pytest.fixture
 def run_job(services):
-    def run(project_id, processor=write_result):
+    def run_processor(project_id, processor=write_result):
         process_project(services, processor, UUID(project_id))
 
-    return run
+    return run_processor
 
 
 @pytest.fixture
@@ -111,9 +111,9 @@ def submit_project(subscriber, source_path):
 
 @pytest.fixture
 def finish_project(submit_project, run_job):
-    def finish(**overrides):
+    def submit_and_process(**overrides):
         project_id = submit_project(**overrides)
         run_job(project_id)
         return project_id
 
-    return finish
+    return submit_and_process

@@ -66,7 +66,7 @@ def expire_results(context: JobContext) -> None:
 def collect_orphans(context: JobContext) -> None:
     """Delete directories that have no unpurged row and have not changed for `ORPHAN_AGE`."""
     for area, asset in ((Area.SOURCES, SourceAssetRow), (Area.RESULTS, ResultAssetRow)):
-        # Listed before the query, so that a directory is never newer than the rows it is held to.
+        # Listed before the query, so that the query sees the row of every listed directory.
         stored_ids = context.storage.list_project_ids(area, datetime.now(UTC) - ORPHAN_AGE)
         with context.database() as session:
             live_ids = set(session.scalars(select(asset.project_id).filter_by(purged_at=None)))

@@ -1,4 +1,4 @@
-"""Moves on projects whose message or worker was lost. Safe to run in several instances."""
+"""Recovers projects whose message or worker was lost. Safe to run in several instances."""
 
 import logging
 

@@ -22,12 +22,12 @@ class Notification(BaseModel):
 def publish_status(
     session: Session, user_id: UUID, event: ProjectStatusEvent, *, is_final: bool
 ) -> None:
-    _publish(session, Notification(room=user_id, event=event, disconnect=is_final))
+    _publish_notification(session, Notification(room=user_id, event=event, disconnect=is_final))
 
 
 def publish_revocation(session: Session, user_or_session_id: UUID) -> None:
-    _publish(session, Notification(room=user_or_session_id, disconnect=True))
+    _publish_notification(session, Notification(room=user_or_session_id, disconnect=True))
 
 
-def _publish(session: Session, notification: Notification) -> None:
+def _publish_notification(session: Session, notification: Notification) -> None:
     session.execute(select(func.pg_notify(CHANNEL, notification.model_dump_json())))

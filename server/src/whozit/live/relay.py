@@ -37,13 +37,13 @@ def _relay_forever(server: Server, database_url: str) -> None:
                 # These sockets may have missed a revocation. Their clients still poll.
                 _disconnect_room(server, None)
                 for message in connection.notifies():
-                    _deliver(server, Notification.model_validate_json(message.payload))
+                    _deliver_notification(server, Notification.model_validate_json(message.payload))
         except Exception:
             logger.exception("Status relay interrupted")
             time.sleep(RECONNECT_DELAY_SEC)
 
 
-def _deliver(server: Server, notification: Notification) -> None:
+def _deliver_notification(server: Server, notification: Notification) -> None:
     room = str(notification.room)
     if notification.event is not None:
         server.emit("project_status", notification.event.model_dump(mode="json"), to=room)

@@ -10,7 +10,7 @@ blueprint = APIBlueprint("preview", __name__)
 
 
 @blueprint.before_request
-def raise_body_limit() -> None:
+def increase_body_limit() -> None:
     request.max_content_length = 2 * MAX_IMAGE_BYTES
 
 

@@ -96,8 +96,8 @@ def providers(services, tmp_path):
 
 @pytest.fixture
 def sign_in(client, providers):
-    def send(provider, *key_ids, **claims):
+    def send_request(provider, *key_ids, **claims):
         body = providers.build_request(provider, *key_ids, **claims)
         return client.post(f"/auth/{provider}", json=body)
 
-    return send
+    return send_request

@@ -5,12 +5,12 @@ from tests.backend.support.api import read_printed_code
 
 @pytest.fixture
 def sign_in_with_code(client, capsys):
-    def send(email):
+    def send_request(email):
         client.post("/auth/code", json={"email": email})
         body = {"email": email, "code": read_printed_code(capsys), "ageConfirmed": True}
         return client.post("/auth/verify", json=body).json()["user"]
 
-    return send
+    return send_request
 
 
 @pytest.mark.parametrize(

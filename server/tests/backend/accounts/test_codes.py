@@ -14,11 +14,11 @@ def request_code(client):
 
 @pytest.fixture
 def verify_code(client):
-    def verify(code, **overrides):
+    def post_code(code, **overrides):
         body = {"email": EMAIL, "code": code, "ageConfirmed": True, **overrides}
         return client.post("/auth/verify", json=body)
 
-    return verify
+    return post_code
 
 
 @pytest.fixture

@@ -45,7 +45,7 @@ def start_mail_server(services, tmp_path):
     tls_context.load_cert_chain(pem_path)
     controllers = []
 
-    def start(server_security, **overrides):
+    def start_controller(server_security, **overrides):
         options = {
             "starttls": {"tls_context": tls_context, "require_starttls": True},
             "tls": {"ssl_context": tls_context, "auth_require_tls": False},
@@ -71,7 +71,7 @@ def start_mail_server(services, tmp_path):
         services.adapters = replace(services.adapters, code_sender=sender)
         return inbox
 
-    yield start
+    yield start_controller
     for controller in controllers:
         controller.stop()
 

@@ -19,11 +19,11 @@ def clip_path(tmp_path_factory):
 
 @pytest.fixture
 def run_engine(subscriber, run_job):
-    def run(project_id):
+    def run_engine(project_id):
         run_job(project_id, create_engine_processor(ColorTracker()))
         return subscriber.get_project(project_id)
 
-    return run
+    return run_engine
 
 
 def test_acceptance_check_7_masked_result(subscriber, clip_path, run_engine):

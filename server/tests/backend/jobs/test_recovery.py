@@ -20,13 +20,13 @@ def expire_lease(run_sql):
 def lose_attempt(services, expire_lease):
     """Claim the project as a worker that then goes silent, and let the scheduler notice."""
 
-    def lose(project_id):
+    def claim_and_expire(project_id):
         claimed = attempts.claim_project(services, UUID(project_id))
         expire_lease()
         recover_projects(services)
         return claimed
 
-    return lose
+    return claim_and_expire
 
 
 def test_live_lease_is_left_alone(services, subscriber, submit_project):

@@ -60,7 +60,7 @@ def open_socket(deployment):
     """Connect, and return the client with the list of events that it receives."""
     clients = []
 
-    def connect(auth):
+    def connect_client(auth):
         client = socketio.Client(reconnection=False, handle_sigint=False)
         clients.append(client)
         events = []
@@ -77,6 +77,6 @@ def open_socket(deployment):
             events.append("refused")
         return client, events
 
-    yield connect
+    yield connect_client
     for client in clients:
         client.disconnect()

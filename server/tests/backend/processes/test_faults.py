@@ -20,20 +20,20 @@ FAILED = ("failed", "internal", 0, [])
 
 @pytest.fixture
 def start_job(subscriber, tmp_path):
-    def start(*actions):
+    def submit_script(*actions):
         source = ScriptedSource(tmp_path, *actions)
         project_id = subscriber.submit_video(source.path)
         wait_until(source.count_attempts)
         return project_id, source
 
-    return start
+    return submit_script
 
 
 @pytest.fixture
 def wait_for_outcome(deployment, subscriber):
     """Return the status, the failure code, the allowance used, and the remaining files."""
 
-    def wait(project_id):
+    def wait_for_project(project_id):
         project = wait_for_status(subscriber, project_id, "ready", "failed")
         root = deployment.settings.media_directory
         wait_until(lambda: not (root / "sources" / project_id).exists())
@@ -41,7 +41,7 @@ def wait_for_outcome(deployment, subscriber):
         used_count = subscriber.get_entitlement()["allowanceUsed"]
         return project["status"], project["failureCode"], used_count, filenames
 
-    return wait
+    return wait_for_project
 
 
 def test_job_of_a_killed_worker_is_finished_by_the_next(deployment, start_job, wait_for_outcome):

@@ -43,13 +43,13 @@ def wait_for_responses(connections, count):
 def send_and_stall(deployment):
     with ExitStack() as stack:
 
-        def send(request):
+        def send_request(request):
             address = ("127.0.0.1", deployment.settings.api_port)
             connection = stack.enter_context(socket.create_connection(address, WAIT_TIMEOUT_SEC))
             connection.sendall(request.encode())
             return connection
 
-        yield send
+        yield send_request
 
 
 def test_idle_sockets_cannot_use_up_the_threads(client, send_and_stall):

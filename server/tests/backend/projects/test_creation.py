@@ -12,10 +12,10 @@ GAME = {"mode": "game", "question": "Who is it?", "countdownSec": 5}
 
 @pytest.fixture
 def post_project(subscriber):
-    def post(**overrides):
+    def post_request(**overrides):
         return subscriber.send_request("POST", "/projects", json=build_project_request(**overrides))
 
-    return post
+    return post_request
 
 
 def test_new_project_is_an_uncharged_draft(post_project):

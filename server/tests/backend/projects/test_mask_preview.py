@@ -30,11 +30,11 @@ def request_preview(user, **overrides):
 
 @pytest.fixture
 def set_selector(services):
-    def install(list_candidates):
+    def install_function(list_candidates):
         selector = SimpleNamespace(list_candidates=list_candidates)
         services.adapters = replace(services.adapters, selector=selector)
 
-    return install
+    return install_function
 
 
 def test_preview_returns_the_candidates_at_the_tap(subscriber):

@@ -38,7 +38,7 @@ class AppStoreSigner:
         return int((self._start_time + days * 86400) * 1000)
 
     def sign_transaction(self, start_day=-1, end_day=29, **overrides):
-        return self._sign(
+        return self._sign_payload(
             {
                 "bundleId": "app.whozit",
                 "environment": "Production",
@@ -55,12 +55,14 @@ class AppStoreSigner:
         data = {"bundleId": "app.whozit", "appAppleId": APP_ID, "environment": "Production"}
         if transaction:
             data["signedTransactionInfo"] = transaction
-            data["signedRenewalInfo"] = self._sign(
+            data["signedRenewalInfo"] = self._sign_payload(
                 {"environment": "Production", "autoRenewStatus": 1, **renewal}
             )
-        return self._sign({"notificationType": notification_type, "version": "2.0", "data": data})
+        return self._sign_payload(
+            {"notificationType": notification_type, "version": "2.0", "data": data}
+        )
 
-    def _sign(self, payload):
+    def _sign_payload(self, payload):
         """Each signature is dated later than the one before."""
         self._signed_ms += 1
         payload = {"signedDate": self._signed_ms, **payload}

@@ -22,10 +22,10 @@ def write_result(request, on_progress):
 
 
 def create_refusing_processor(failure_code):
-    def refuse(request, on_progress):
+    def refuse_video(request, on_progress):
         raise ProcessingError(failure_code, "refused by the test")
 
-    return refuse
+    return refuse_video
 
 
 @contextmanager
