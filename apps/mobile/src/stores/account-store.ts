@@ -1,4 +1,4 @@
-import type { Account } from '@whozit/api-client';
+import { isApiError, type Account } from '@whozit/api-client';
 import { createStore } from 'zustand';
 
 import { hasSubscription } from '@/lib/entitlement';
@@ -32,6 +32,8 @@ export function createAccountStore(
   session: SessionStore,
 ) {
   return createStore<AccountState>()((set, get) => {
+    let verificationCount = 0;
+
     function saveAccount(account: Account): void {
       set({ account, hasLoadError: false });
       void accountRecord.write(account.user.id, account);
@@ -40,6 +42,7 @@ export function createAccountStore(
     async function verifyReceipt(receipt: string): Promise<void> {
       const entitlement = await api.verifyEntitlement(receipt);
       const { user } = get().account ?? (await api.getAccount());
+      verificationCount++;
       saveAccount({ user, entitlement });
       await unverifiedPurchaseRecord.write(user.id, false);
     }
@@ -53,7 +56,16 @@ export function createAccountStore(
         if (!get().account && account?.user.id === session.getState().userId) set({ account });
       },
 
-      refreshAccount: () => api.getAccount().then(saveAccount, () => set({ hasLoadError: true })),
+      async refreshAccount() {
+        // Closing the store's sheet foregrounds the app, so this request races the verification.
+        const initialVerificationCount = verificationCount;
+        try {
+          const account = await api.getAccount();
+          if (verificationCount === initialVerificationCount) saveAccount(account);
+        } catch (error) {
+          if (!isApiError(error, 'cancelled', 'unauthorized')) set({ hasLoadError: true });
+        }
+      },
 
       async resendReceipt() {
         const { account } = get();

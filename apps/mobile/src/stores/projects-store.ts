@@ -2,7 +2,7 @@ import { isApiError, type Project, type ProjectStatusEvent } from '@whozit/api-c
 import { createStore } from 'zustand';
 
 import { applyExpiry } from '@/lib/expiry';
-import { isProcessing } from '@/lib/project-status';
+import { isInProgress, isProcessing } from '@/lib/project-status';
 import { pruneProjectFiles, removeProjectFiles } from '@/services/media/private-files';
 import type { Services } from '@/services/services';
 import { defineUserRecord } from '@/services/user-records';
@@ -35,6 +35,7 @@ export function createProjectsStore(
   return createStore<ProjectsState>()((set, get) => {
     // For each list request in flight, the ids whose local row is newer than its response.
     const changedIdSets = new Set<Set<string>>();
+    const deletedIds = new Set<string>();
 
     const findProject = (projectId: string) => get().projects.find(({ id }) => id === projectId);
 
@@ -44,10 +45,16 @@ export function createProjectsStore(
       set({ projects: projects.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)) });
     }
 
+    /** True for a response that the project's deletion or completion has overtaken. */
+    function isStale({ id, status }: Project): boolean {
+      const row = findProject(id);
+      return deletedIds.has(id) || (!!row && !isInProgress(row.status) && isInProgress(status));
+    }
+
     /** Replaces one row, or removes it when `project` is null. */
     function replaceProject(projectId: string, project: Project | null): void {
       const { userId } = session.getState();
-      if (!userId) return;
+      if (!userId || (project && isStale(project))) return;
       const previousStatus = findProject(projectId)?.status;
       changedIdSets.forEach((changedIds) => changedIds.add(projectId));
       const otherProjects = get().projects.filter(({ id }) => id !== projectId);
@@ -134,6 +141,7 @@ export function createProjectsStore(
         } catch (error) {
           if (!isApiError(error, 'not_found')) throw error;
         }
+        deletedIds.add(projectId);
         replaceProject(projectId, null);
       },
     };

@@ -62,3 +62,20 @@ test('a late progress event does not reopen a finished project', async () => {
   getState().applyStatusEvent({ id: project.id, status: 'rendering', progress: 0.9 });
   expect(getState().projects[0].status).toBe('ready');
 });
+
+test('a late poll response does not reopen a finished project', async () => {
+  const project = buildProject();
+  const { services, getState } = await createLoadedStore([project]);
+  jest.spyOn(services.api, 'getProject').mockResolvedValue({ ...project, status: 'rendering' });
+  await getState().refreshProject(project.id);
+  expect(getState().projects[0].status).toBe('ready');
+});
+
+test('a late poll response does not bring back a deleted project', async () => {
+  const project = buildProject({ status: 'tracking' });
+  const { services, getState } = await createLoadedStore([project]);
+  jest.spyOn(services.api, 'getProject').mockResolvedValue(project);
+  await getState().deleteProject(project.id);
+  await getState().refreshProject(project.id);
+  expect(getState().projects).toEqual([]);
+});

@@ -27,8 +27,10 @@ export function usePlayback(uri: string) {
 
   const isRunning = isFocused && !isPaused && !isScrubbing;
   useEffect(() => {
+    // A local file can load before the listener is attached, so `status` alone could stay 'loading'.
+    const isLoaded = status === 'readyToPlay' || player.status === 'readyToPlay';
     if (!isRunning) player.pause();
-    else if (status === 'readyToPlay') player.play();
+    else if (isLoaded) player.play();
   }, [player, isRunning, status]);
 
   // expo-video pauses in the background and does not resume, so the controls must show that.
