@@ -15,7 +15,7 @@ function chooseFile(): Promise<File | null> {
   });
 }
 
-async function chooseVideo(): Promise<Blob | null> {
+async function chooseVideo(): Promise<Blob | 'denied' | null> {
   const choice = await showChoiceDialog('Photo library (browser preview)', [
     { value: 'file', label: 'Choose a file…' },
     {
@@ -23,7 +23,9 @@ async function chooseVideo(): Promise<Blob | null> {
       label: 'Use the sample video',
       detail: 'Big Buck Bunny, © Blender Foundation, CC BY 3.0',
     },
+    { value: 'denied', label: 'Refuse photo access', detail: 'As a device policy can.' },
   ]);
+  if (choice === 'denied') return choice;
   if (choice === 'file') return chooseFile();
   return choice === 'sample' ? (await fetch(SAMPLE_VIDEO_URL)).blob() : null;
 }
@@ -32,6 +34,7 @@ export const browserVideoPicker: VideoPicker = {
   async pickVideo() {
     const blob = await chooseVideo();
     if (!blob) return { status: 'cancelled' };
+    if (blob === 'denied') return { status: 'denied' };
     const uri = URL.createObjectURL(blob);
     return withVideoElement(uri, async (element) => ({
       status: 'picked',

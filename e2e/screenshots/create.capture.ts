@@ -107,6 +107,27 @@ test('Pick Video and Trim states', async ({ page, user, capture }) => {
   await capture('trim-maximum');
 });
 
+test('Pick Video when denied, over the limit and loading', async ({ page, user, capture }) => {
+  await openPickVideo(page, user);
+  await clickButton(page, 'Choose a video');
+  await clickButton(page, /Refuse photo access/);
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await capture('pick-denied');
+
+  // Encoding 31 real minutes would take longer than all other captures together.
+  await page.evaluate(() => {
+    Object.defineProperty(HTMLMediaElement.prototype, 'duration', { value: 31 * 60 });
+  });
+  await chooseVideoFile(page, generateClip(6, 'mkv'));
+  await expect(page.getByText('That video is too big')).toBeVisible();
+  await capture('pick-too-large');
+
+  await page.route('**/sample-video.mp4', () => undefined);
+  await clickButton(page, 'Choose a video');
+  await clickButton(page, /Use the sample video/);
+  await capture('pick-loading');
+});
+
 test('Options and upload states', async ({ page, context, user, capture }) => {
   await openPickVideo(page, user);
   await chooseSample(page);
@@ -162,6 +183,9 @@ test('Options without allowance', async ({ page, user, capture }) => {
   await capture('target-no-allowance');
   await clickButton(page, 'Next');
   await capture('options-no-allowance');
+  await clickButton(page, 'See plans');
+  await expect(page.getByText('Your current plan')).toBeVisible();
+  await capture('paywall-subscribed');
 });
 
 test('Options with a video that cannot be cut', async ({ page, user, capture }) => {
