@@ -33,7 +33,7 @@ export function createApiClient(options: TransportOptions) {
   const transport = createTransport(options);
   const { sendRequest } = transport;
 
-  const post = <Body>(url: string, data?: object, signal?: AbortSignal) =>
+  const sendPost = <Body>(url: string, data?: object, signal?: AbortSignal) =>
     sendRequest<Body>({ method: 'POST', url, data, signal });
   const getProjectPath = (projectId: string) => `/projects/${encodeURIComponent(projectId)}`;
   const getFileRequest = (path: string): FileRequest => ({
@@ -47,22 +47,24 @@ export function createApiClient(options: TransportOptions) {
 
     getHealth: () => sendRequest<Health>({ url: '/health', timeout: HEALTH_TIMEOUT_MS }, null),
 
-    requestCode: (email: string) => post<CodeDelivery>('/auth/code', { email }),
-    verifyCode: (body: CodeSignInRequest) => post<SignInResponse>('/auth/verify', body),
-    signInWithApple: (body: AppleSignInRequest) => post<SignInResponse>('/auth/apple', body),
-    signInWithGoogle: (body: IdentitySignInRequest) => post<SignInResponse>('/auth/google', body),
-    signOut: () => post<void>('/auth/sign-out'),
+    requestCode: (email: string) => sendPost<CodeDelivery>('/auth/code', { email }),
+    verifyCode: (body: CodeSignInRequest) => sendPost<SignInResponse>('/auth/verify', body),
+    signInWithApple: (body: AppleSignInRequest) => sendPost<SignInResponse>('/auth/apple', body),
+    signInWithGoogle: (body: IdentitySignInRequest) =>
+      sendPost<SignInResponse>('/auth/google', body),
+    signOut: () => sendPost<void>('/auth/sign-out'),
 
     getAccount: () => sendRequest<Account>({ url: '/account' }),
     deleteAccount: () => sendRequest<void>({ method: 'DELETE', url: '/account' }),
     listPlans: () => sendRequest<PlanList>({ url: '/plans' }),
-    verifyEntitlement: (receipt: string) => post<Entitlement>('/entitlements/verify', { receipt }),
+    verifyEntitlement: (receipt: string) =>
+      sendPost<Entitlement>('/entitlements/verify', { receipt }),
 
     previewMask: (body: MaskPreviewRequest, signal?: AbortSignal) =>
-      post<MaskPreview>('/mask-preview', body, signal),
+      sendPost<MaskPreview>('/mask-preview', body, signal),
 
     listProjects: () => sendRequest<ProjectList>({ url: '/projects' }),
-    createProject: (body: ProjectRequest) => post<Project>('/projects', body),
+    createProject: (body: ProjectRequest) => sendPost<Project>('/projects', body),
     getProject: (projectId: string) => sendRequest<Project>({ url: getProjectPath(projectId) }),
     deleteProject: (projectId: string) =>
       sendRequest<void>({ method: 'DELETE', url: getProjectPath(projectId) }),

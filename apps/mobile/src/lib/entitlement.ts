@@ -11,6 +11,12 @@ export function canCreateProject(entitlement: Entitlement | undefined): boolean 
   return hasSubscription(entitlement) && (entitlement?.allowanceRemaining ?? 0) > 0;
 }
 
+/** The plan that the store will bill again, and that it therefore does not sell a second time. */
+export function getRenewingPlan(entitlement: Entitlement | undefined): 'monthly' | 'yearly' | null {
+  if (!entitlement || !hasSubscription(entitlement) || entitlement.willRenew === false) return null;
+  return entitlement.plan === 'none' ? null : entitlement.plan;
+}
+
 export function formatAllowance({ allowanceRemaining }: Entitlement): string {
   return `${formatCount(allowanceRemaining, 'video')} left`;
 }

@@ -8,9 +8,10 @@ export interface NetworkMonitor {
 export const deviceNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
     // An unknown state counts as connected; a failing request corrects it.
-    const report = ({ isConnected }: { isConnected?: boolean }) => listener(isConnected !== false);
-    getNetworkStateAsync().then(report, () => report({}));
-    const subscription = addNetworkStateListener(report);
+    const reportState = ({ isConnected }: { isConnected?: boolean }) =>
+      listener(isConnected !== false);
+    getNetworkStateAsync().then(reportState, () => reportState({}));
+    const subscription = addNetworkStateListener(reportState);
     return () => subscription.remove();
   },
 };

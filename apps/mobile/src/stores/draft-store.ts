@@ -86,12 +86,18 @@ export function createDraftStore({ media }: Pick<Services, 'media'>, session: Se
       ...EMPTY_DRAFT,
 
       async pickSource() {
-        const directory = `${getDraftsDirectory(requireUserId(session))}/${randomUUID()}`;
+        const userId = requireUserId(session);
+        const directory = `${getDraftsDirectory(userId)}/${randomUUID()}`;
         const pickResult = await media.picker.pickVideo().catch(() => null);
         if (!pickResult) return 'unreadable';
         if (pickResult.status !== 'picked') return pickResult.status;
 
         const importResult = await importSourceVideo(media, pickResult.video, directory);
+        if (session.getState().userId !== userId) {
+          // The session's cleanup ran before this copy arrived.
+          await media.files.remove(directory);
+          return 'cancelled';
+        }
         if ('refusal' in importResult) return importResult.refusal;
         const { source } = importResult;
         await replaceDraft({

@@ -26,6 +26,13 @@ export type SubmissionRefusal =
   | 'request_failed'
   | 'storage_failed';
 
+/** After these, the next Create repeats the same request with the same cut. */
+const RETRYABLE_REFUSALS: SubmissionRefusal[] = [
+  'request_failed',
+  'rate_limited',
+  'storage_failed',
+];
+
 type SubmissionResult = { projectId: string } | { refusal: SubmissionRefusal };
 
 /** `whole_file` needs the user's agreement, because it sends footage outside the selection. */
@@ -114,6 +121,15 @@ export function createSubmissionStore(
       return buildProjectRequest(projectId, draft, file);
     }
 
+    /** Removes the cut of a request that the server has refused, and that no project will upload. */
+    async function discardRequest(): Promise<void> {
+      const { userId } = session.getState();
+      const projectId = unconfirmed?.request.id;
+      unconfirmed = null;
+      set({ pendingProjectId: null });
+      if (userId && projectId) await files.remove(getUploadPaths(userId, projectId).directory);
+    }
+
     async function createProject(
       draft: CompleteDraft,
       scope: UploadScope,
@@ -132,7 +148,9 @@ export function createSubmissionStore(
       const project = await api.createProject(request);
       unconfirmed = null;
       set({ pendingProjectId: null });
-      draftStore.getState().setProjectId(project.id);
+      // A draft that the user has since replaced must not be discarded when this project is ready.
+      const { source, setProjectId } = draftStore.getState();
+      if (source === draft.source) setProjectId(project.id);
       projects.getState().upsertProject(project);
       return { projectId: project.id };
     }
@@ -145,6 +163,7 @@ export function createSubmissionStore(
           return await createProject(draft, scope);
         } catch (error) {
           const refusal = getRefusal(error);
+          if (!RETRYABLE_REFUSALS.includes(refusal)) await discardRequest().catch(console.warn);
           if (refusal === 'project_in_progress') await projects.getState().refreshProjects();
           return { refusal };
         }

@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildProject } from '@dev/in-memory-server/records';
 
 import {
@@ -65,6 +65,24 @@ describe('gates', () => {
     expect(screen.getByText(/Your allowance resets on \w+ \d+/)).toBeVisible();
   });
 
+  test('a used-up trial says when the plan starts', async () => {
+    await openOptions({ state: 'trial', allowanceUsed: 10 });
+    expect(screen.getByText(/Your plan starts on \w+ \d+/)).toBeVisible();
+  });
+
+  test('a used-up allowance leads to the other plan', async () => {
+    await openOptions({ allowanceUsed: 10 });
+    await pressButton('See plans');
+    expect(screen.getByRole('button', { name: 'Switch to yearly' })).toBeEnabled();
+  });
+
+  test('a refused project leaves no cut on the phone', async () => {
+    const app = await openOptions();
+    app.account.projects.push(buildProject({ status: 'tracking' }));
+    await pressButton('Create');
+    expect(app.services.media.files.listPaths().filter((path) => /uploads/.test(path))).toEqual([]);
+  });
+
   test('a project started elsewhere is named, with a link to it', async () => {
     const app = await openOptions();
     const runningProject = buildProject({ status: 'tracking' });
@@ -84,6 +102,34 @@ describe('gates', () => {
     await pressButton('Create');
     const [first, second] = getRequests(app, 'POST /projects');
     expect(second.body.id).toBe(first.body.id);
+  });
+});
+
+describe('leaving during Create', () => {
+  async function leaveDuringCreate() {
+    const app = await openOptions();
+    app.server.interceptors['POST /projects'] = () =>
+      new Promise((resolve) => setTimeout(resolve, 1000));
+    await pressButton('Create');
+    await pressButton('Back');
+    return app;
+  }
+
+  test('the current screen stays open', async () => {
+    await leaveDuringCreate();
+    await advanceTime(1000);
+    expect(screen).toHavePathname('/create/target');
+  });
+
+  test('a video chosen meanwhile outlives the project', async () => {
+    const app = await leaveDuringCreate();
+    await pressButton('Back');
+    await pressButton('Back');
+    await pressButton('Choose a video');
+    await advanceTime(1000);
+    act(() => app.server.updateProject(app.account.projects[0], { status: 'ready' }));
+    await advanceTime();
+    expect(screen).toHavePathname('/create/trim');
   });
 });
 

@@ -37,6 +37,13 @@ test('a former subscriber is offered no trial', async () => {
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
 });
 
+test('a subscriber cannot buy the current plan again', async () => {
+  await renderSignedInApp({ initialUrl: '/paywall' });
+  await advanceTime();
+  fireEvent.press(screen.getByRole('radio', { name: /Your current plan/ }));
+  expect(screen.getByRole('button', { name: 'Already subscribed' })).toBeDisabled();
+});
+
 test('a purchase entitles the account to the selected plan and closes the Paywall', async () => {
   const { account } = await openPaywall();
   fireEvent.press(screen.getByRole('radio', { name: /Yearly/ }));

@@ -1,7 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { openPickVideo, openTrim } from '../support/create-flow';
-import { pressButton, restartApp } from '../support/render-app';
+import { advanceTime, pressButton, restartApp } from '../support/render-app';
 
 test('acceptance check 5: Short source', async () => {
   await openPickVideo({ video: { durationSeconds: 4 } });
@@ -47,6 +47,33 @@ test('a video that is still loading shows progress', async () => {
   services.media.picker.pickVideo.mockReturnValue(new Promise(() => {}));
   await pressButton('Choose a video');
   expect(screen.getByRole('button', { name: 'Getting your video…' })).toBeBusy();
+});
+
+describe('a video that arrives late', () => {
+  async function startSlowPick() {
+    const app = await openPickVideo();
+    const { pickVideo } = app.services.media.picker;
+    const pickImmediately = pickVideo.getMockImplementation();
+    pickVideo.mockImplementation(() =>
+      new Promise((resolve) => setTimeout(resolve, 1000)).then(pickImmediately),
+    );
+    await pressButton('Choose a video');
+    return app;
+  }
+
+  test('does not open Trim over another screen', async () => {
+    await startSlowPick();
+    await pressButton('Back');
+    await advanceTime(1000);
+    expect(screen).toHavePathname('/');
+  });
+
+  test('is removed if the session has ended', async () => {
+    const { services, stores } = await startSlowPick();
+    await act(() => stores.session.getState().expireSession());
+    await advanceTime(1000);
+    expect(services.media.files.listPaths()).toEqual([]);
+  });
 });
 
 test('cancelling the picker keeps the previous video', async () => {

@@ -8,7 +8,7 @@ const iconButtonVariants = cva(
   'size-11 items-center justify-center rounded-full active:opacity-60',
   {
     variants: {
-      variant: { plain: '', raised: 'bg-raised', overlay: 'bg-black/60' },
+      variant: { plain: '', raised: 'bg-raised' },
       disabled: { true: 'opacity-40' },
     },
   },

@@ -9,6 +9,19 @@ interface SilhouetteProps {
   questionColor?: string;
 }
 
+/** The mark's question mark, in the coordinates of `silhouette.figurePath`. */
+export function QuestionMarkPath({ color }: { color: string }) {
+  return (
+    <Path
+      d={silhouette.questionPath}
+      fill="none"
+      stroke={color}
+      strokeWidth={silhouette.questionStrokeWidth}
+      strokeLinecap="round"
+    />
+  );
+}
+
 /** The brand mark: a solid figure with a question mark. */
 export function Silhouette({
   size,
@@ -23,13 +36,7 @@ export function Silhouette({
       viewBox={`0 0 ${silhouette.viewBoxSize} ${silhouette.viewBoxSize}`}
     >
       <Path d={silhouette.figurePath} fill={color} />
-      <Path
-        d={silhouette.questionPath}
-        fill="none"
-        stroke={questionColor}
-        strokeWidth={silhouette.questionStrokeWidth}
-        strokeLinecap="round"
-      />
+      <QuestionMarkPath color={questionColor} />
     </Svg>
   );
 }

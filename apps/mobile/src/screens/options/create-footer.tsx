@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -47,6 +47,7 @@ export function CreateFooter({ draft, validateOptions }: CreateFooterProps) {
     (state) => state.projects.find(({ status }) => isInProgress(status))?.id,
   );
   const isOnline = useIsOnline();
+  const navigation = useNavigation();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [refusal, setRefusal] = useState<SubmissionRefusal | null>(null);
 
@@ -56,6 +57,8 @@ export function CreateFooter({ draft, validateOptions }: CreateFooterProps) {
     setRefusal(null);
     setIsSubmitting(true);
     const result = await submission.getState().submitDraft(draft, scope);
+    // The user may have left meanwhile; a created project still appears in the list.
+    if (!navigation.isFocused()) return setIsSubmitting(false);
     if ('projectId' in result) {
       router.dismissTo('/');
       router.push(`/projects/${result.projectId}`);
@@ -71,7 +74,6 @@ export function CreateFooter({ draft, validateOptions }: CreateFooterProps) {
   const notice = blockingNotice ?? getRefusalNotice(refusal);
   return (
     <>
-      <View className="-mx-screen -mt-2 h-px bg-outline/60" />
       <OfflineBanner message="Reconnect to create this video." />
       {isOnline && !isSubmitting && notice && <Banner {...notice} />}
       <View className="flex-row flex-wrap justify-between gap-x-4">

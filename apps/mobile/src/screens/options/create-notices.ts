@@ -50,14 +50,23 @@ export function getRunningProjectNotice(projectId: string | undefined): BannerPr
   return { ...RUNNING_PROJECT_NOTICE, action };
 }
 
+function describeAllowanceReset({ state, willRenew }: Entitlement, periodEnd: string): string {
+  const endDate = format(periodEnd, 'MMM d, yyyy');
+  if (state === 'grace') return 'Your allowance resets once your payment goes through.';
+  if (willRenew === false)
+    return `Your ${state === 'trial' ? 'trial' : 'plan'} ends on ${endDate} and won’t renew.`;
+  return state === 'trial'
+    ? `Your plan starts on ${endDate}, with its full allowance.`
+    : `Your allowance resets on ${endDate}.`;
+}
+
 export function getAllowanceNotice(entitlement: Entitlement | undefined): BannerProps | null {
   if (!entitlement?.periodEnd || !hasSubscription(entitlement)) return null;
   if (canCreateProject(entitlement)) return null;
-  const resetDate = format(entitlement.periodEnd, 'MMM d');
-  const isRenewing = entitlement.state !== 'grace' && entitlement.willRenew !== false;
   return {
     tone: 'warning',
-    title: 'No videos left',
-    message: `Your allowance resets ${isRenewing ? `on ${resetDate}` : 'when your plan renews'}.`,
+    title: entitlement.state === 'trial' ? 'No trial videos left' : 'No videos left',
+    message: describeAllowanceReset(entitlement, entitlement.periodEnd),
+    action: { label: 'See plans', onPress: () => router.push('/paywall') },
   };
 }

@@ -44,7 +44,7 @@ function OptionsForm({
     <Screen
       header={<StepHeader title="Options" />}
       footer={<CreateFooter draft={draft} validateOptions={validateOptions} />}
-      contentClassName="gap-4"
+      contentClassName="gap-3"
     >
       <OutputPreview draft={draft} />
       <ModePicker options={options} onChange={onChange} />

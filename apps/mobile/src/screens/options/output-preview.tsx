@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsTallScreen } from '@/components/ui/use-is-tall-screen';
 import { FrameImage } from '@/components/video/frame-image';
 import { TargetOverlay } from '@/components/video/target-overlay';
 import { useLayoutSize } from '@/components/video/use-layout-size';
@@ -15,6 +16,7 @@ import { QuestionCard } from './question-card';
 /** The tapped frame in the chosen shape, with its mask and, in a game, the question card. */
 export function OutputPreview({ draft }: { draft: CompleteDraft }) {
   const { source, frame, tap, options } = draft;
+  const isTallScreen = useIsTallScreen();
   const [containerSize, handleLayout] = useLayoutSize();
   const { width, height } = fitRectangle(containerSize, SHAPE_ASPECT_RATIOS[options.shape]);
   const size = { width, height };
@@ -27,7 +29,8 @@ export function OutputPreview({ draft }: { draft: CompleteDraft }) {
       accessible
       role="img"
       aria-label={`Preview of the ${options.shape} video`}
-      className="aspect-[8/5] items-center justify-center"
+      className="items-center justify-center"
+      style={{ aspectRatio: isTallScreen ? 16 / 9 : 9 / 4 }}
       onLayout={handleLayout}
     >
       {width > 0 && (

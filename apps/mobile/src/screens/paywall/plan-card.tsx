@@ -9,12 +9,13 @@ import { describeAllowance, describeTrial, PERIOD_TEXT } from './plan-text';
 
 interface PlanCardProps {
   plan: Plan;
+  isCurrent: boolean;
   selected: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function PlanCard({ plan, ...radioProps }: PlanCardProps) {
+export function PlanCard({ plan, isCurrent, ...radioProps }: PlanCardProps) {
   const { name, unit } = PERIOD_TEXT[plan.period];
   return (
     <RadioCard className="flex-row gap-3 p-3.5" {...radioProps}>
@@ -38,8 +39,8 @@ export function PlanCard({ plan, ...radioProps }: PlanCardProps) {
         <Text variant="callout" tone="secondary">
           {describeAllowance(plan)}
         </Text>
-        <Text variant="caption" tone={plan.trialEligible ? 'success' : 'secondary'}>
-          {describeTrial(plan)}
+        <Text variant="caption" tone={isCurrent || plan.trialEligible ? 'success' : 'secondary'}>
+          {isCurrent ? 'Your current plan' : describeTrial(plan)}
         </Text>
       </View>
     </RadioCard>

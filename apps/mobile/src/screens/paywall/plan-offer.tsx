@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { LegalLinks } from '@/components/legal-links';
 import { SilhouetteGroup } from '@/components/silhouette-group';
@@ -14,13 +15,14 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useIsTallScreen } from '@/components/ui/use-is-tall-screen';
 import { useBillingActions } from '@/components/use-billing-actions';
+import { getRenewingPlan } from '@/lib/entitlement';
 import { navigateBack } from '@/navigation/navigate-back';
 import type { Plan } from '@/services/billing/billing';
-import { useIsOnline } from '@/stores/context';
+import { useIsOnline, useStores } from '@/stores/context';
 
 import { PaywallBenefits } from './paywall-benefits';
 import { PlanCard } from './plan-card';
-import { describeBillingTerms } from './plan-text';
+import { describeBillingTerms, getPurchaseLabel } from './plan-text';
 
 /** Shows skeletons while `plans` is empty. */
 export function PlanOffer({ plans }: { plans: Plan[] }) {
@@ -30,7 +32,13 @@ export function PlanOffer({ plans }: { plans: Plan[] }) {
   const closePaywall = () => navigation.isFocused() && navigateBack();
   const { activeAction, notice, purchasePlan, restorePurchases } = useBillingActions(closePaywall);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
-  const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const currentPeriod = useStore(useStores().account, ({ account }) =>
+    getRenewingPlan(account?.entitlement),
+  );
+  const selectedPlan =
+    plans.find(({ id }) => id === selectedPlanId) ??
+    plans.find(({ period }) => period !== currentPeriod) ??
+    plans[0];
   const isTallScreen = useIsTallScreen();
   const isLocked = !isOnline || activeAction !== null;
 
@@ -53,9 +61,9 @@ export function PlanOffer({ plans }: { plans: Plan[] }) {
         </Text>
       )}
       <Button
-        label={selectedPlan?.trialEligible ? 'Start free trial' : 'Subscribe'}
+        label={getPurchaseLabel(selectedPlan, currentPeriod)}
         busy={activeAction === 'purchase'}
-        disabled={isLocked || !selectedPlan}
+        disabled={isLocked || !selectedPlan || selectedPlan.period === currentPeriod}
         onPress={() => selectedPlan && purchasePlan(selectedPlan.id)}
       />
     </>
@@ -80,6 +88,7 @@ export function PlanOffer({ plans }: { plans: Plan[] }) {
           <PlanCard
             key={plan.id}
             plan={plan}
+            isCurrent={plan.period === currentPeriod}
             selected={plan === selectedPlan}
             disabled={activeAction !== null}
             onPress={() => setSelectedPlanId(plan.id)}

@@ -23,3 +23,13 @@ export function describeBillingTerms({ price, period, trial }: Plan): string {
     : charge;
   return `${opening}. Renews automatically until you cancel.`;
 }
+
+export function getPurchaseLabel(
+  plan: Plan | undefined,
+  currentPeriod: Plan['period'] | null,
+): string {
+  if (!plan) return 'Subscribe';
+  if (plan.period === currentPeriod) return 'Already subscribed';
+  if (currentPeriod) return `Switch to ${plan.period}`;
+  return plan.trialEligible ? 'Start free trial' : 'Subscribe';
+}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { QuestionMarkPath } from '@/components/ui/silhouette';
 import { silhouette } from '@/theme/silhouette';
 import { colors, radii } from '@/theme/tokens';
 
@@ -25,15 +26,7 @@ function ClipCard({ transform, isSelected = false }: ClipCardProps) {
       />
       <G transform="translate(11 26) scale(0.9)">
         <Path d={silhouette.figurePath} fill={isSelected ? colors.accent : colors.outline} />
-        {isSelected && (
-          <Path
-            d={silhouette.questionPath}
-            fill="none"
-            stroke={colors['on-accent']}
-            strokeWidth={silhouette.questionStrokeWidth}
-            strokeLinecap="round"
-          />
-        )}
+        {isSelected && <QuestionMarkPath color={colors['on-accent']} />}
       </G>
       <Rect x={18} y={129} width={76} height={4} rx={2} fill={colors.outline} />
       {isSelected && <Rect x={18} y={129} width={34} height={4} rx={2} fill={colors.primary} />}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -15,6 +15,7 @@ import { InfoRow, type InfoRowProps } from '@/components/ui/info-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { useIsTallScreen } from '@/components/ui/use-is-tall-screen';
 import { useServices, useStores } from '@/stores/context';
 import type { PickOutcome } from '@/stores/draft-store';
 
@@ -54,6 +55,8 @@ const ERROR_TEXTS: Record<PickError, { title: string; message: string }> = {
 export function PickVideoScreen() {
   const { media } = useServices();
   const { draft } = useStores();
+  const navigation = useNavigation();
+  const isTallScreen = useIsTallScreen();
   const hasDraft = useStore(draft, (state) => state.source !== null);
   const [isLoading, setIsLoading] = useState(false);
   const [error, setError] = useState<PickError | null>(null);
@@ -63,6 +66,8 @@ export function PickVideoScreen() {
     setIsLoading(true);
     const outcome = await draft.getState().pickSource();
     setIsLoading(false);
+    // The user may have left during a download from the cloud.
+    if (!navigation.isFocused()) return;
     if (outcome === 'picked') {
       router.push('/create/trim');
     } else if (outcome !== 'cancelled') {
@@ -88,7 +93,7 @@ export function PickVideoScreen() {
       )}
       {isLoading && (
         <Text variant="caption" tone="secondary" className="text-center">
-          A video in the cloud can take a moment to arrive.
+          A video in the cloud takes a moment.
         </Text>
       )}
       <Button
@@ -110,7 +115,7 @@ export function PickVideoScreen() {
 
   return (
     <Screen header={<ScreenHeader title="New video" />} footer={footer} contentClassName="gap-4">
-      <ClipIllustration />
+      {isTallScreen && <ClipIllustration />}
       <Text role="heading" variant="heading">
         Pick a moment
       </Text>

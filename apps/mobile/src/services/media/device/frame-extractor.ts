@@ -13,11 +13,11 @@ const LOAD_TIMEOUT_MS = 15_000;
 /** On iOS, `generateThumbnailsAsync` returns nothing until the player has loaded its item. */
 function waitUntilReady(player: VideoPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timeout = setTimeout(() => settle('error'), LOAD_TIMEOUT_MS);
-    const subscription = player.addListener('statusChange', ({ status }) => settle(status));
-    settle(player.status);
+    const timeout = setTimeout(() => handleStatus('error'), LOAD_TIMEOUT_MS);
+    const subscription = player.addListener('statusChange', ({ status }) => handleStatus(status));
+    handleStatus(player.status);
 
-    function settle(status: VideoPlayer['status']) {
+    function handleStatus(status: VideoPlayer['status']) {
       if (status !== 'readyToPlay' && status !== 'error') return;
       clearTimeout(timeout);
       subscription.remove();
