@@ -42,7 +42,7 @@ class Follower:
     def __init__(self, detector: Detector, frames: FrameSequence, cuts: CutFinder) -> None:
         self._detector = detector
         self._frames = frames
-        self._cuts = cuts
+        self.cuts = cuts
         timestamps = frames.timestamps
         self._frame_seconds = (timestamps[-1] - timestamps[0]) / max(len(timestamps) - 1, 1) or 1
 
@@ -57,7 +57,7 @@ class Follower:
         while True:
             frame_count = self.count_frames(interval)
             offset = min(max(stop - current.index, -frame_count), frame_count)
-            index = self._cuts.clamp_to_shot(current.index, current.index + offset)
+            index = self.cuts.clamp_to_shot(current.index, current.index + offset)
             step = abs(index - current.index)
             if step == 0:
                 return

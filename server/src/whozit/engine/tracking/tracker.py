@@ -48,8 +48,8 @@ class ModelTracker:
         pending: deque[Future[dict[int, Outline]]] = deque()
 
         def outline_span(span: Span) -> dict[int, Outline]:
-            masks = [*interpolator.iterate_masks(span), (span.end.index, span.end.paint)]
-            return {index: trace_outline(mask, frames.size) for index, mask in masks}
+            masks = {**interpolator.compute_masks(span), span.end.index: span.end.paint}
+            return {index: trace_outline(mask, frames.size) for index, mask in masks.items()}
 
         # Other threads fill in each span while this one finds the next keyframes.
         with ThreadPoolExecutor(self._thread_count, "interpolation") as executor:
@@ -85,9 +85,11 @@ def _iterate_spans(
 
     follower = Follower(detector, frames, cuts)
     for stop in (frame_count - 1, 0):
-        propagation = Propagation(detector, follower, cuts, stop, report_frame)
-        yield from propagation.iterate_spans()
-        check_identity(detector.prompted, detector.recall(propagation.bank), target, frames.size)
+        propagation = Propagation(detector, follower)
+        yield from propagation.iterate_spans(stop, report_frame)
+        if propagation.last.bank.list_anchors():
+            recalled = detector.recall(propagation.last.bank)
+            check_identity(detector.prompted, recalled, target, frames.size)
 
 
 def _gather_evidence(detection: Detection, frames: FrameSequence, cuts: CutFinder) -> Evidence:
