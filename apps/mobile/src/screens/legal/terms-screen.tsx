@@ -14,6 +14,8 @@ const SECTIONS = {
     'Your app store charges you and renews your plan automatically, unless you cancel in its settings at least 24 hours before the trial or period ends. The store handles refunds.',
   'Ending your account':
     'You can delete your account at any time in Account. That doesn’t cancel your subscription. We may close an account that breaks these terms.',
+  'Open-source software':
+    'Whozit cuts videos with Mediabunny, under the Mozilla Public License 2.0. Its source code is at github.com/Vanilagy/mediabunny. The icons are by Lucide, under the ISC license.',
 };
 
 export function TermsScreen() {
