@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
-import cv2
 import numpy as np
 from numpy.typing import NDArray
 
 from whozit.engine.tracking.appearance import compute_color_histogram, measure_color_similarity
+from whozit.engine.tracking.candidate_union import unite_candidates
 from whozit.engine.tracking.geometry import Box, crop_square, place_window
 from whozit.engine.tracking.interfaces import FrameSequence
 from whozit.engine.tracking.memory_bank import MemoryBank
@@ -20,8 +20,7 @@ from whozit.engine.tracking.model.network import (
     Prediction,
     VideoSegmenter,
 )
-from whozit.engine.tracking.outlining import PAINT_LOGIT
-from whozit.engine.tracking.soft_mask import BACKGROUND_LOGIT, SoftMask
+from whozit.engine.tracking.soft_mask import SoftMask
 
 # The window's side, in long sides of the subject, and its minimum, in long sides of the frame.
 WINDOW_SCALE = 2.0
@@ -33,15 +32,7 @@ MIN_OBJECT_SCORE = -3.0
 CONFIDENT_OBJECT_SCORE = 0.0
 CONFIDENT_MASK_SCORE = 0.5
 MIN_SEARCH_OBJECT_SCORE = -1.5
-# Another of the model's candidates is painted too if it is at most this many times larger.
-MAX_ALTERNATIVE_AREA = 1.5
-# As the mask's score falls through this range, typically behind an occluder, the
-# painted logits rise near the mask and the painted region widens.
-DOUBT_SCORE_RANGE = (0.65, 0.9)
-MIN_RATED_OBJECT_SCORE = 1.5
-MAX_DOUBT_LOGIT = 2.5
-DOUBT_REACH_CELLS = 7
-MAX_DOUBT_MARGIN_CELLS = 3
+EXCLUDED_LOGIT = -2.0
 NEUTRAL_GRAY = 128
 
 
@@ -108,7 +99,7 @@ class Detector:
         """Look in the whole frame, with `excluded` grayed out, then closer at what is found."""
         image = self._frames.read_rgb(index).copy()
         for mask in excluded:
-            image[mask.resample(self._frame, self._frame.size) > -2] = NEUTRAL_GRAY
+            image[mask.resample(self._frame, self._frame.size) > EXCLUDED_LOGIT] = NEUTRAL_GRAY
         features = self._encode(image, self._frame)
         prediction = self._predict(features, self._wide_memory, bank)
         found = _build_detection(index, self._frame, features, prediction)
@@ -156,9 +147,8 @@ class Detector:
         ]
         pointer = self._segmenter.predict_from_prompt(features, corners).pointers[0]
         pixels = (mask.logits > 0).astype(np.float32)
-        return features.embedding, self._segmenter.encode_memory(
-            features.embedding, pixels, pointer
-        )
+        memory = self._segmenter.encode_memory(features.embedding, pixels, pointer)
+        return features.embedding, memory
 
     def _detect_in_image(
         self,
@@ -192,35 +182,9 @@ def _build_detection(
         index=index,
         box=mask.box,
         mask=mask,
-        paint=SoftMask(window, _unite_candidates(prediction, best)),
+        paint=SoftMask(window, unite_candidates(prediction, best)),
         mask_score=float(prediction.scores[best]),
         object_score=prediction.object_score,
         embedding=features.embedding,
         pointer=prediction.pointers[best],
     )
-
-
-def _unite_candidates(prediction: Prediction, best: int) -> Floats:
-    """Return the best candidate, extended by the touching regions of similar candidates."""
-    best_pixels = prediction.logits[best] > 0
-    areas = (prediction.logits[1:] > 0).sum(axis=(1, 2))
-    united = prediction.logits[1:][areas <= MAX_ALTERNATIVE_AREA * best_pixels.sum()].max(axis=0)
-    doubt = float(np.interp(_rate_mask(prediction, best), DOUBT_SCORE_RANGE, (1, 0)))
-    united[_dilate(prediction.logits[best], DOUBT_REACH_CELLS) > 0] += doubt * MAX_DOUBT_LOGIT
-    _, labels = cv2.connectedComponents((united > PAINT_LOGIT).view(np.uint8))
-    is_touching = np.isin(labels, [0, *np.unique(labels[best_pixels])])
-    united[~is_touching] = BACKGROUND_LOGIT
-    return _dilate(united, round(doubt * MAX_DOUBT_MARGIN_CELLS))
-
-
-def _rate_mask(prediction: Prediction, index: int) -> float:
-    """Return the predicted score, or the edge's sharpness where a low object score voids that."""
-    if prediction.object_score >= MIN_RATED_OBJECT_SCORE:
-        return float(prediction.scores[index])
-    logits = prediction.logits[index]
-    return float((logits > 1).sum() / (logits > -1).sum())
-
-
-def _dilate(logits: Floats, radius: int) -> Floats:
-    kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (2 * radius + 1,) * 2)
-    return np.asarray(cv2.dilate(logits, kernel), np.float32)
